@@ -1,0 +1,59 @@
+from datetime import date, datetime
+from uuid import UUID
+
+from sqlalchemy import Index, Text, select
+from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
+
+from vezne.base_model import ClinicRecord, build_foreign_key, get_current_time
+from vezne.photos.models import PhotoOwnerType, select_photo_count
+from vezne.search import build_search_text
+
+
+class Patient(ClinicRecord):
+    __tablename__ = "patients"
+    __table_args__ = (
+        build_foreign_key("created_by", "members"),
+        Index(None, "clinic_id", "full_name", "id"),
+        Index(None, "clinic_id", "search_text", "id"),
+        Index(None, "clinic_id", "last_active_at", "id"),
+    )
+
+    full_name: Mapped[str] = mapped_column(Text(collation="tr-x-icu"))
+    phone: Mapped[str | None]
+    email: Mapped[str | None]
+    country: Mapped[str | None]
+    birth_date: Mapped[date | None]
+    clinical_notes: Mapped[str] = mapped_column(default="")
+    search_text: Mapped[str]
+    # When the patient was last edited or linked to a transaction, appointment or charge.
+    last_active_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    created_by: Mapped[UUID]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    @declared_attr
+    @classmethod
+    def photo_count(cls) -> Mapped[int]:
+        return column_property(select_photo_count(cls, PhotoOwnerType.PATIENT))
+
+    def update_search_text(self) -> None:
+        """Call after setting full_name or phone."""
+        self.search_text = build_search_text(self.full_name, self.phone)
+
+
+class PatientLinkedRecord(ClinicRecord):
+    """A record with an optional patient, whose name is read with it."""
+
+    __abstract__ = True
+
+    patient_id: Mapped[UUID | None] = mapped_column()
+
+    @declared_attr
+    @classmethod
+    def patient_name(cls) -> Mapped[str | None]:
+        return column_property(
+            select(Patient.full_name)
+            .where(Patient.clinic_id == cls.clinic_id, Patient.id == cls.patient_id)
+            .correlate_except(Patient)
+            .scalar_subquery()
+        )
