@@ -47,7 +47,7 @@ def run_dev_server(
     print("Demo logins (the sign-in code is printed here):")
     for name, email, role in DEMO_MEMBERS:
         print(f"  {email:<26}{name}, {role}", flush=True)
-    uvicorn.run(create_dev_app(settings), host=host, port=port, access_log=False)
+    uvicorn.run(create_dev_app(settings), host=host, port=port, log_level="warning")
 
 
 if __name__ == "__main__":

@@ -1,0 +1,81 @@
+import { generateEmail } from '../support/apiClient';
+import { enterMailedCode, getButton, getVisibleText, pressDigits, signIn } from '../support/app';
+import { expect, test } from '../support/fixtures';
+import { goOffline, goOnline } from '../support/network';
+
+test('a newly registered clinic has 14 trial days and an empty Today', async ({ page }) => {
+  const email = generateEmail();
+  await page.goto('/');
+  await getButton(page, 'Register clinic').click();
+  await page.getByLabel('Clinic name').fill('Marmara Clinic');
+  await page.getByLabel('Your name').fill('Selin Aydın');
+  await page.getByRole('textbox', { name: 'E-mail address' }).fill(email);
+  await getButton(page, 'Continue').click();
+
+  await enterMailedCode(page, email);
+
+  await expect(getVisibleText(page, 'Free trial · 14 days left')).toBeVisible();
+  await expect(getVisibleText(page, 'Nothing recorded yet')).toBeVisible();
+});
+
+test('each currency is totalled on its own', async ({ page, admin }) => {
+  await signIn(page, admin);
+
+  for (const [type, currency, amount] of [
+    ['Income', 'Euro', '100'],
+    ['Expense', 'US dollar', '50'],
+  ]) {
+    await getButton(page, 'New transaction').click();
+    await page.getByRole('radio', { name: type }).click();
+    await getButton(page, /^Currency/).click();
+    await page.getByRole('radio', { name: currency }).click();
+    await pressDigits(page, amount);
+    await getButton(page, 'Save').click();
+  }
+
+  await expect(page.getByLabel('EUR: income €100, expense €0, net €100')).toBeVisible();
+  await expect(page.getByLabel('USD: income $0, expense $50, net −$50')).toBeVisible();
+  await expect(page.getByLabel(/: income /)).toHaveCount(2);
+});
+
+test("an assistant's entry reaches the administrator without a refresh", async ({
+  page,
+  secondPage,
+  admin,
+  assistant,
+}) => {
+  await admin.createShortcut();
+  await signIn(page, admin);
+  await signIn(secondPage, assistant);
+
+  await getButton(secondPage, /^Consultation/).click();
+  await getButton(secondPage, 'Save').click();
+
+  await expect(getButton(page, /by Elif \+₺1,500/)).toBeVisible();
+});
+
+test('an offline entry survives a restart and is sent on reconnect', async ({ page, admin }) => {
+  await signIn(page, admin);
+  await goOffline(page);
+  await getButton(page, 'New transaction').click();
+  await pressDigits(page, '250');
+  await getButton(page, 'Save').click();
+  await getVisibleText(page, 'Pending sync').waitFor();
+  await page.reload();
+  await getVisibleText(page, 'Offline · 1 entry waiting').waitFor();
+
+  await goOnline(page);
+
+  await expect.poll(() => admin.listItems('/transactions')).toMatchObject([{ amount: '250.00' }]);
+});
+
+test('leaving a changed entry asks before discarding it', async ({ page, admin }) => {
+  await signIn(page, admin);
+  await getButton(page, 'New transaction').click();
+  await pressDigits(page, '5');
+  await getButton(page, 'Close').click();
+
+  await getButton(page, 'Discard').click();
+
+  await expect(getVisibleText(page, 'Nothing recorded yet')).toBeVisible();
+});

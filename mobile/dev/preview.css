@@ -1,0 +1,31 @@
+/* Removes browser decorations that a phone does not draw. */
+* {
+  outline: none;
+  scrollbar-width: none;
+}
+
+body {
+  -webkit-font-smoothing: antialiased;
+  text-rendering: geometricPrecision;
+  user-select: none;
+}
+
+/* Draws react-native-web's Switch in the size and shape of a phone's. */
+div:has(> input[role='switch']) {
+  width: 50px !important;
+  height: 30px !important;
+}
+div:has(> input[role='switch']) > div:first-child {
+  height: 100% !important;
+  border-radius: 15px !important;
+}
+div:has(> input[role='switch']) > div:nth-child(2) {
+  width: 26px !important;
+  height: 26px !important;
+  margin: 2px !important;
+  left: 0 !important;
+  background-color: white !important;
+}
+div:has(> input[role='switch']:checked) > div:nth-child(2) {
+  left: 20px !important;
+}

@@ -1,0 +1,9 @@
+import { registerApp } from './src/registerApp';
+import { deviceServices } from './src/services/deviceServices';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) {
+  throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled.');
+}
+
+registerApp({ ...deviceServices, apiUrl });

@@ -1,0 +1,731 @@
+/**
+ * Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+ */
+export type AppointmentCreateReminderMinutes = typeof AppointmentCreateReminderMinutes[keyof typeof AppointmentCreateReminderMinutes];
+
+
+export const AppointmentCreateReminderMinutes = {
+  NUMBER_0: 0,
+  NUMBER_15: 15,
+  NUMBER_60: 60,
+  NUMBER_1440: 1440,
+} as const;
+
+export type AppointmentKind = typeof AppointmentKind[keyof typeof AppointmentKind];
+
+
+export const AppointmentKind = {
+  surgery: 'surgery',
+  consultation: 'consultation',
+} as const;
+
+export type AppointmentStatus = typeof AppointmentStatus[keyof typeof AppointmentStatus];
+
+
+export const AppointmentStatus = {
+  scheduled: 'scheduled',
+  completed: 'completed',
+  no_show: 'no_show',
+  cancelled: 'cancelled',
+} as const;
+
+export interface AppointmentCreate {
+  id: string;
+  kind: AppointmentKind;
+  starts_at: string;
+  ends_at: string;
+  status?: AppointmentStatus;
+  patient_id?: string | null;
+  note?: string | null;
+  reminder_minutes?: AppointmentCreateReminderMinutes;
+}
+
+export type AppointmentFieldsReminderMinutes = typeof AppointmentFieldsReminderMinutes[keyof typeof AppointmentFieldsReminderMinutes];
+
+
+export const AppointmentFieldsReminderMinutes = {
+  NUMBER_0: 0,
+  NUMBER_15: 15,
+  NUMBER_60: 60,
+  NUMBER_1440: 1440,
+} as const;
+
+export interface AppointmentFields {
+  kind?: AppointmentKind;
+  starts_at?: string;
+  ends_at?: string;
+  status?: AppointmentStatus;
+  patient_id?: string | null;
+  note?: string | null;
+  reminder_minutes?: AppointmentFieldsReminderMinutes;
+}
+
+export type AppointmentPatchReminderMinutes = typeof AppointmentPatchReminderMinutes[keyof typeof AppointmentPatchReminderMinutes];
+
+
+export const AppointmentPatchReminderMinutes = {
+  NUMBER_0: 0,
+  NUMBER_15: 15,
+  NUMBER_60: 60,
+  NUMBER_1440: 1440,
+} as const;
+
+export interface AppointmentPatch {
+  kind?: AppointmentKind;
+  starts_at?: string;
+  ends_at?: string;
+  status?: AppointmentStatus;
+  patient_id?: string | null;
+  note?: string | null;
+  reminder_minutes?: AppointmentPatchReminderMinutes;
+  expected_values?: AppointmentFields | null;
+}
+
+export type AppointmentReadReminderMinutes = typeof AppointmentReadReminderMinutes[keyof typeof AppointmentReadReminderMinutes];
+
+
+export const AppointmentReadReminderMinutes = {
+  NUMBER_0: 0,
+  NUMBER_15: 15,
+  NUMBER_60: 60,
+  NUMBER_1440: 1440,
+} as const;
+
+export interface AppointmentRead {
+  id: string;
+  kind: AppointmentKind;
+  starts_at: string;
+  ends_at: string;
+  status: AppointmentStatus;
+  patient_id: string | null;
+  patient_name: string | null;
+  note: string | null;
+  reminder_minutes: AppointmentReadReminderMinutes;
+  photo_count: number;
+  created_by: string;
+  created_at: string;
+}
+
+export type Currency = typeof Currency[keyof typeof Currency];
+
+
+export const Currency = {
+  TRY: 'TRY',
+  EUR: 'EUR',
+  USD: 'USD',
+  GBP: 'GBP',
+} as const;
+
+export interface ChargeCreate {
+  id: string;
+  patient_id: string;
+  /**
+     * @minLength 1
+     * @maxLength 200
+     */
+  label: string;
+  /** @pattern ^[0-9]{1,10}(\.[0-9]{1,2})?$ */
+  amount: string;
+  currency: Currency;
+  shortcut_id?: string | null;
+  note?: string | null;
+}
+
+export interface ChargeFields {
+  /**
+     * @minLength 1
+     * @maxLength 200
+     */
+  label?: string;
+  /** @pattern ^[0-9]{1,10}(\.[0-9]{1,2})?$ */
+  amount?: string;
+  note?: string | null;
+}
+
+export interface ChargePatch {
+  /**
+     * @minLength 1
+     * @maxLength 200
+     */
+  label?: string;
+  /** @pattern ^[0-9]{1,10}(\.[0-9]{1,2})?$ */
+  amount?: string;
+  note?: string | null;
+  expected_values?: ChargeFields | null;
+}
+
+export interface ChargeRead {
+  id: string;
+  patient_id: string;
+  label: string;
+  amount: string;
+  currency: Currency;
+  shortcut_id: string | null;
+  note: string | null;
+  paid_amount: string;
+  balance: string;
+  photo_count: number;
+  created_by: string;
+  created_at: string;
+}
+
+export interface ClinicChoice {
+  id: string;
+  name: string;
+}
+
+export interface ClinicFields {
+  /**
+     * @minLength 1
+     * @maxLength 200
+     */
+  name?: string;
+  default_currency?: Currency;
+  /** @minItems 1 */
+  enabled_currencies?: Currency[];
+  time_zone?: string;
+}
+
+export interface ClinicPatch {
+  /**
+     * @minLength 1
+     * @maxLength 200
+     */
+  name?: string;
+  default_currency?: Currency;
+  /** @minItems 1 */
+  enabled_currencies?: Currency[];
+  time_zone?: string;
+  expected_values?: ClinicFields | null;
+}
+
+export type ClinicStatus = typeof ClinicStatus[keyof typeof ClinicStatus];
+
+
+export const ClinicStatus = {
+  trial: 'trial',
+  active: 'active',
+  read_only: 'read_only',
+} as const;
+
+export interface ClinicRead {
+  id: string;
+  name: string;
+  default_currency: Currency;
+  enabled_currencies: Currency[];
+  time_zone: string;
+  status: ClinicStatus;
+  trial_ends_at: string;
+  created_at: string;
+}
+
+export type Locale = typeof Locale[keyof typeof Locale];
+
+
+export const Locale = {
+  tr: 'tr',
+  en: 'en',
+} as const;
+
+export interface ClinicRegistration {
+  id: string;
+  /**
+     * @minLength 1
+     * @maxLength 200
+     */
+  name: string;
+  /**
+     * @minLength 1
+     * @maxLength 200
+     */
+  admin_name: string;
+  email: string;
+  /** @pattern ^[0-9]{6}$ */
+  code: string;
+  default_currency: Currency;
+  locale?: Locale;
+  device_name?: string | null;
+}
+
+export interface CodeRequest {
+  email: string;
+  locale?: Locale;
+}
+
+export interface CodeVerification {
+  email: string;
+  /** @pattern ^[0-9]{6}$ */
+  code: string;
+  clinic_id?: string | null;
+  device_name?: string | null;
+}
+
+export type ErrorCode = typeof ErrorCode[keyof typeof ErrorCode];
+
+
+export const ErrorCode = {
+  unauthorized: 'unauthorized',
+  invalid_code: 'invalid_code',
+  invalid_passkey: 'invalid_passkey',
+  account_not_found: 'account_not_found',
+  member_deactivated: 'member_deactivated',
+  forbidden: 'forbidden',
+  clinic_read_only: 'clinic_read_only',
+  invalid_signed_url: 'invalid_signed_url',
+  not_found: 'not_found',
+  already_exists: 'already_exists',
+  edit_conflict: 'edit_conflict',
+  clinic_selection_required: 'clinic_selection_required',
+  email_in_use: 'email_in_use',
+  last_admin: 'last_admin',
+  invalid_request: 'invalid_request',
+  validation_failed: 'validation_failed',
+  invalid_charge_payment: 'invalid_charge_payment',
+  invalid_image: 'invalid_image',
+  image_too_large: 'image_too_large',
+  photo_limit_reached: 'photo_limit_reached',
+  body_too_large: 'body_too_large',
+  rate_limited: 'rate_limited',
+  too_many_attempts: 'too_many_attempts',
+  address_locked: 'address_locked',
+  mail_unavailable: 'mail_unavailable',
+  database_unavailable: 'database_unavailable',
+  storage_unavailable: 'storage_unavailable',
+  internal_error: 'internal_error',
+} as const;
+
+export type ErrorResponseCurrentRecord = { [key: string]: unknown } | null;
+
+export interface ErrorResponse {
+  code: ErrorCode;
+  message: string;
+  field?: string | null;
+  limit?: number | string | null;
+  clinics?: ClinicChoice[] | null;
+  conflicting_fields?: string[] | null;
+  current_record?: ErrorResponseCurrentRecord;
+}
+
+export const HealthValue = {
+  status: 'ok',
+} as const;
+export type Health = typeof HealthValue;
+
+export type MemberRole = typeof MemberRole[keyof typeof MemberRole];
+
+
+export const MemberRole = {
+  admin: 'admin',
+  assistant: 'assistant',
+} as const;
+
+export type ThemePreference = typeof ThemePreference[keyof typeof ThemePreference];
+
+
+export const ThemePreference = {
+  system: 'system',
+  light: 'light',
+  dark: 'dark',
+} as const;
+
+export interface ProfileRead {
+  id: string;
+  name: string;
+  email: string;
+  role: MemberRole;
+  active: boolean;
+  has_signed_in: boolean;
+  clinic_id: string;
+  locale: Locale;
+  theme: ThemePreference;
+}
+
+export interface MeRead {
+  member: ProfileRead;
+  clinic: ClinicRead;
+  support_email: string | null;
+}
+
+export interface MemberCreate {
+  id: string;
+  /**
+     * @minLength 1
+     * @maxLength 200
+     */
+  name: string;
+  email: string;
+  locale?: Locale | null;
+}
+
+export interface MemberFields {
+  active?: boolean;
+  role?: MemberRole;
+}
+
+export interface MemberPatch {
+  active?: boolean;
+  role?: MemberRole;
+  expected_values?: MemberFields | null;
+}
+
+export interface MemberRead {
+  id: string;
+  name: string | null;
+  email: string | null;
+  role: MemberRole;
+  active: boolean;
+  has_signed_in: boolean;
+}
+
+export interface PageMemberRead {
+  items: MemberRead[];
+  next_cursor: string | null;
+}
+
+export type TransactionType = typeof TransactionType[keyof typeof TransactionType];
+
+
+export const TransactionType = {
+  income: 'income',
+  expense: 'expense',
+} as const;
+
+export type PaymentMethod = typeof PaymentMethod[keyof typeof PaymentMethod];
+
+
+export const PaymentMethod = {
+  cash: 'cash',
+  card: 'card',
+  transfer: 'transfer',
+} as const;
+
+export type ShortcutIcon = typeof ShortcutIcon[keyof typeof ShortcutIcon];
+
+
+export const ShortcutIcon = {
+  stethoscope: 'stethoscope',
+  scissors: 'scissors',
+  syringe: 'syringe',
+  sparkles: 'sparkles',
+  pill: 'pill',
+  heart: 'heart',
+  smile: 'smile',
+  eye: 'eye',
+  bandage: 'bandage',
+  microscope: 'microscope',
+  package: 'package',
+  plane: 'plane',
+  car: 'car',
+  bed: 'bed',
+  coffee: 'coffee',
+  wrench: 'wrench',
+  megaphone: 'megaphone',
+  receipt: 'receipt',
+} as const;
+
+export type ShortcutColor = typeof ShortcutColor[keyof typeof ShortcutColor];
+
+
+export const ShortcutColor = {
+  blue: 'blue',
+  violet: 'violet',
+  pink: 'pink',
+  red: 'red',
+  amber: 'amber',
+  green: 'green',
+  teal: 'teal',
+  slate: 'slate',
+} as const;
+
+export interface ShortcutRead {
+  id: string;
+  label: string;
+  type: TransactionType;
+  amount: string;
+  currency: Currency;
+  payment_method: PaymentMethod;
+  icon: ShortcutIcon;
+  color: ShortcutColor;
+  sort: number;
+}
+
+export interface PageShortcutRead {
+  items: ShortcutRead[];
+  next_cursor: string | null;
+}
+
+export interface TransactionRead {
+  id: string;
+  type: TransactionType;
+  amount: string;
+  currency: Currency;
+  occurred_at: string;
+  payment_method: PaymentMethod;
+  operation_label: string | null;
+  note: string | null;
+  admin_only: boolean;
+  patient_id: string | null;
+  patient_name: string | null;
+  shortcut_id: string | null;
+  charge_id: string | null;
+  applied_amount: string | null;
+  recurring_rule_id: string | null;
+  photo_count: number;
+  created_by: string | null;
+  created_at: string;
+  deleted_at: string | null;
+}
+
+export interface PageTransactionRead {
+  items: TransactionRead[];
+  next_cursor: string | null;
+}
+
+export interface PatientCreate {
+  /**
+     * @minLength 1
+     * @maxLength 200
+     */
+  full_name: string;
+  phone?: string | null;
+  email?: string | null;
+  country?: string | null;
+  birth_date?: string | null;
+  /** @maxLength 20000 */
+  clinical_notes?: string;
+  id: string;
+}
+
+export interface PatientFields {
+  /**
+     * @minLength 1
+     * @maxLength 200
+     */
+  full_name?: string;
+  phone?: string | null;
+  email?: string | null;
+  country?: string | null;
+  birth_date?: string | null;
+  /** @maxLength 20000 */
+  clinical_notes?: string;
+}
+
+export interface PatientPatch {
+  /**
+     * @minLength 1
+     * @maxLength 200
+     */
+  full_name?: string;
+  phone?: string | null;
+  email?: string | null;
+  country?: string | null;
+  birth_date?: string | null;
+  /** @maxLength 20000 */
+  clinical_notes?: string;
+  expected_values?: PatientFields | null;
+}
+
+export interface PatientRead {
+  id: string;
+  full_name: string;
+  phone: string | null;
+  email: string | null;
+  country: string | null;
+  birth_date: string | null;
+  clinical_notes: string;
+  photo_count: number;
+  created_by: string;
+  created_at: string;
+  updated_at: string;
+}
+
+export interface ProfileFields {
+  /**
+     * @minLength 1
+     * @maxLength 200
+     */
+  name?: string;
+  locale?: Locale;
+  theme?: ThemePreference;
+}
+
+export interface ProfilePatch {
+  /**
+     * @minLength 1
+     * @maxLength 200
+     */
+  name?: string;
+  locale?: Locale;
+  theme?: ThemePreference;
+  expected_values?: ProfileFields | null;
+}
+
+export interface RefreshTokenBody {
+  refresh_token: string;
+}
+
+export interface ShortcutCreate {
+  id: string;
+  /**
+     * @minLength 1
+     * @maxLength 200
+     */
+  label: string;
+  type: TransactionType;
+  /** @pattern ^[0-9]{1,10}(\.[0-9]{1,2})?$ */
+  amount: string;
+  currency: Currency;
+  payment_method?: PaymentMethod;
+  icon?: ShortcutIcon;
+  color?: ShortcutColor;
+  /** Defaults to the last position. */
+  sort?: number | null;
+}
+
+export interface ShortcutFields {
+  /**
+     * @minLength 1
+     * @maxLength 200
+     */
+  label?: string;
+  type?: TransactionType;
+  /** @pattern ^[0-9]{1,10}(\.[0-9]{1,2})?$ */
+  amount?: string;
+  currency?: Currency;
+  payment_method?: PaymentMethod;
+  icon?: ShortcutIcon;
+  color?: ShortcutColor;
+  /**
+     * @minimum 0
+     * @maximum 1000000
+     */
+  sort?: number;
+}
+
+export interface ShortcutOrder {
+  /** Unknown ids are ignored. Shortcuts that are not listed move to the end. */
+  shortcut_ids: string[];
+}
+
+export interface ShortcutPatch {
+  /**
+     * @minLength 1
+     * @maxLength 200
+     */
+  label?: string;
+  type?: TransactionType;
+  /** @pattern ^[0-9]{1,10}(\.[0-9]{1,2})?$ */
+  amount?: string;
+  currency?: Currency;
+  payment_method?: PaymentMethod;
+  icon?: ShortcutIcon;
+  color?: ShortcutColor;
+  /**
+     * @minimum 0
+     * @maximum 1000000
+     */
+  sort?: number;
+  expected_values?: ShortcutFields | null;
+}
+
+export interface TokenPair {
+  access_token: string;
+  refresh_token: string;
+}
+
+export interface TransactionCreate {
+  id: string;
+  type: TransactionType;
+  /** @pattern ^[0-9]{1,10}(\.[0-9]{1,2})?$ */
+  amount: string;
+  currency: Currency;
+  occurred_at: string;
+  payment_method?: PaymentMethod;
+  operation_label?: string | null;
+  note?: string | null;
+  admin_only?: boolean;
+  patient_id?: string | null;
+  shortcut_id?: string | null;
+  charge_id?: string | null;
+  applied_amount?: string | null;
+}
+
+export interface TransactionFields {
+  type?: TransactionType;
+  /** @pattern ^[0-9]{1,10}(\.[0-9]{1,2})?$ */
+  amount?: string;
+  currency?: Currency;
+  occurred_at?: string;
+  payment_method?: PaymentMethod;
+  operation_label?: string | null;
+  note?: string | null;
+  admin_only?: boolean;
+  patient_id?: string | null;
+  shortcut_id?: string | null;
+  charge_id?: string | null;
+  applied_amount?: string | null;
+}
+
+export interface TransactionPatch {
+  type?: TransactionType;
+  /** @pattern ^[0-9]{1,10}(\.[0-9]{1,2})?$ */
+  amount?: string;
+  currency?: Currency;
+  occurred_at?: string;
+  payment_method?: PaymentMethod;
+  operation_label?: string | null;
+  note?: string | null;
+  admin_only?: boolean;
+  patient_id?: string | null;
+  shortcut_id?: string | null;
+  charge_id?: string | null;
+  applied_amount?: string | null;
+  expected_values?: TransactionFields | null;
+}
+
+export type ListTransactionsParams = {
+  cursor?: string | null;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+  /** Operation, note or patient name. */
+  q?: string | null;
+  start_date?: string | null;
+  end_date?: string | null;
+  type?: TransactionType | null;
+  currency?: Currency | null;
+  payment_method?: PaymentMethod | null;
+  created_by?: string | null;
+  patient_id?: string | null;
+  charge_id?: string | null;
+  recurring_rule_id?: string | null;
+  /** Only those that a rule generated. */
+  automatic?: boolean;
+  /** Ignores case and spacing. Empty selects those without a label. */
+  operation_label?: string | null;
+};
+
+export type GetTransactionParams = {
+  include_deleted?: boolean;
+};
+
+export type ListMembersParams = {
+  cursor?: string | null;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+};
+
+export type ListShortcutsParams = {
+  cursor?: string | null;
+  /**
+   * @minimum 1
+   * @maximum 200
+   */
+  limit?: number;
+};
+

@@ -1,0 +1,567 @@
+/**
+ * Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+ */
+import type {
+  AppointmentCreate,
+  AppointmentPatch,
+  AppointmentRead,
+  ChargeCreate,
+  ChargePatch,
+  ChargeRead,
+  ClinicPatch,
+  ClinicRead,
+  ClinicRegistration,
+  CodeRequest,
+  CodeVerification,
+  GetTransactionParams,
+  Health,
+  ListMembersParams,
+  ListShortcutsParams,
+  ListTransactionsParams,
+  MeRead,
+  MemberCreate,
+  MemberPatch,
+  MemberRead,
+  PageMemberRead,
+  PageShortcutRead,
+  PageTransactionRead,
+  PatientCreate,
+  PatientPatch,
+  PatientRead,
+  ProfilePatch,
+  RefreshTokenBody,
+  ShortcutCreate,
+  ShortcutOrder,
+  ShortcutPatch,
+  ShortcutRead,
+  TokenPair,
+  TransactionCreate,
+  TransactionPatch,
+  TransactionRead
+} from './api.schemas';
+
+import { sendRequest } from '../client';
+
+
+type SecondParameter<T extends (...args: never) => unknown> = Parameters<T>[1];
+
+
+  /**
+ * @summary Check Health
+ */
+export const checkHealth = (
+
+ options?: SecondParameter<typeof sendRequest<Health>>,) => {
+      return sendRequest<Health>(
+      {url: `/health`, method: 'GET'
+    },
+      options);
+    }
+
+/**
+ * @summary List Transactions
+ */
+export const listTransactions = (
+    params?: ListTransactionsParams,
+ options?: SecondParameter<typeof sendRequest<PageTransactionRead>>,) => {
+      return sendRequest<PageTransactionRead>(
+      {url: `/transactions`, method: 'GET',
+        params
+    },
+      options);
+    }
+
+/**
+ * @summary Create Transaction
+ */
+export const createTransaction = (
+    transactionCreate: TransactionCreate,
+ options?: SecondParameter<typeof sendRequest<TransactionRead>>,) => {
+      return sendRequest<TransactionRead>(
+      {url: `/transactions`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: transactionCreate
+    },
+      options);
+    }
+
+/**
+ * @summary Get Transaction
+ */
+export const getTransaction = (
+    transactionId: string,
+    params?: GetTransactionParams,
+ options?: SecondParameter<typeof sendRequest<TransactionRead>>,) => {
+      return sendRequest<TransactionRead>(
+      {url: `/transactions/${transactionId}`, method: 'GET',
+        params
+    },
+      options);
+    }
+
+/**
+ * @summary Update Transaction
+ */
+export const updateTransaction = (
+    transactionId: string,
+    transactionPatch: TransactionPatch,
+ options?: SecondParameter<typeof sendRequest<TransactionRead>>,) => {
+      return sendRequest<TransactionRead>(
+      {url: `/transactions/${transactionId}`, method: 'PATCH',
+      headers: {'Content-Type': 'application/json', },
+      data: transactionPatch
+    },
+      options);
+    }
+
+/**
+ * @summary Delete Transaction
+ */
+export const deleteTransaction = (
+    transactionId: string,
+ options?: SecondParameter<typeof sendRequest<void>>,) => {
+      return sendRequest<void>(
+      {url: `/transactions/${transactionId}`, method: 'DELETE'
+    },
+      options);
+    }
+
+/**
+ * @summary Restore Transaction
+ */
+export const restoreTransaction = (
+    transactionId: string,
+ options?: SecondParameter<typeof sendRequest<TransactionRead>>,) => {
+      return sendRequest<TransactionRead>(
+      {url: `/transactions/${transactionId}/restore`, method: 'POST'
+    },
+      options);
+    }
+
+/**
+ * @summary Get Me
+ */
+export const getMe = (
+
+ options?: SecondParameter<typeof sendRequest<MeRead>>,) => {
+      return sendRequest<MeRead>(
+      {url: `/me`, method: 'GET'
+    },
+      options);
+    }
+
+/**
+ * @summary Update Me
+ */
+export const updateMe = (
+    profilePatch: ProfilePatch,
+ options?: SecondParameter<typeof sendRequest<MeRead>>,) => {
+      return sendRequest<MeRead>(
+      {url: `/me`, method: 'PATCH',
+      headers: {'Content-Type': 'application/json', },
+      data: profilePatch
+    },
+      options);
+    }
+
+/**
+ * @summary List Members
+ */
+export const listMembers = (
+    params?: ListMembersParams,
+ options?: SecondParameter<typeof sendRequest<PageMemberRead>>,) => {
+      return sendRequest<PageMemberRead>(
+      {url: `/members`, method: 'GET',
+        params
+    },
+      options);
+    }
+
+/**
+ * @summary Invite Member
+ */
+export const inviteMember = (
+    memberCreate: MemberCreate,
+ options?: SecondParameter<typeof sendRequest<MemberRead>>,) => {
+      return sendRequest<MemberRead>(
+      {url: `/members`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: memberCreate
+    },
+      options);
+    }
+
+/**
+ * @summary Update Member
+ */
+export const updateMember = (
+    memberId: string,
+    memberPatch: MemberPatch,
+ options?: SecondParameter<typeof sendRequest<MemberRead>>,) => {
+      return sendRequest<MemberRead>(
+      {url: `/members/${memberId}`, method: 'PATCH',
+      headers: {'Content-Type': 'application/json', },
+      data: memberPatch
+    },
+      options);
+    }
+
+/**
+ * @summary Create Patient
+ */
+export const createPatient = (
+    patientCreate: PatientCreate,
+ options?: SecondParameter<typeof sendRequest<PatientRead>>,) => {
+      return sendRequest<PatientRead>(
+      {url: `/patients`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: patientCreate
+    },
+      options);
+    }
+
+/**
+ * @summary Get Patient
+ */
+export const getPatient = (
+    patientId: string,
+ options?: SecondParameter<typeof sendRequest<PatientRead>>,) => {
+      return sendRequest<PatientRead>(
+      {url: `/patients/${patientId}`, method: 'GET'
+    },
+      options);
+    }
+
+/**
+ * @summary Update Patient
+ */
+export const updatePatient = (
+    patientId: string,
+    patientPatch: PatientPatch,
+ options?: SecondParameter<typeof sendRequest<PatientRead>>,) => {
+      return sendRequest<PatientRead>(
+      {url: `/patients/${patientId}`, method: 'PATCH',
+      headers: {'Content-Type': 'application/json', },
+      data: patientPatch
+    },
+      options);
+    }
+
+/**
+ * @summary Delete Patient
+ */
+export const deletePatient = (
+    patientId: string,
+ options?: SecondParameter<typeof sendRequest<void>>,) => {
+      return sendRequest<void>(
+      {url: `/patients/${patientId}`, method: 'DELETE'
+    },
+      options);
+    }
+
+/**
+ * @summary Create Appointment
+ */
+export const createAppointment = (
+    appointmentCreate: AppointmentCreate,
+ options?: SecondParameter<typeof sendRequest<AppointmentRead>>,) => {
+      return sendRequest<AppointmentRead>(
+      {url: `/appointments`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: appointmentCreate
+    },
+      options);
+    }
+
+/**
+ * @summary Get Appointment
+ */
+export const getAppointment = (
+    appointmentId: string,
+ options?: SecondParameter<typeof sendRequest<AppointmentRead>>,) => {
+      return sendRequest<AppointmentRead>(
+      {url: `/appointments/${appointmentId}`, method: 'GET'
+    },
+      options);
+    }
+
+/**
+ * @summary Update Appointment
+ */
+export const updateAppointment = (
+    appointmentId: string,
+    appointmentPatch: AppointmentPatch,
+ options?: SecondParameter<typeof sendRequest<AppointmentRead>>,) => {
+      return sendRequest<AppointmentRead>(
+      {url: `/appointments/${appointmentId}`, method: 'PATCH',
+      headers: {'Content-Type': 'application/json', },
+      data: appointmentPatch
+    },
+      options);
+    }
+
+/**
+ * @summary Delete Appointment
+ */
+export const deleteAppointment = (
+    appointmentId: string,
+ options?: SecondParameter<typeof sendRequest<void>>,) => {
+      return sendRequest<void>(
+      {url: `/appointments/${appointmentId}`, method: 'DELETE'
+    },
+      options);
+    }
+
+/**
+ * @summary Create Charge
+ */
+export const createCharge = (
+    chargeCreate: ChargeCreate,
+ options?: SecondParameter<typeof sendRequest<ChargeRead>>,) => {
+      return sendRequest<ChargeRead>(
+      {url: `/charges`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: chargeCreate
+    },
+      options);
+    }
+
+/**
+ * @summary Get Charge
+ */
+export const getCharge = (
+    chargeId: string,
+ options?: SecondParameter<typeof sendRequest<ChargeRead>>,) => {
+      return sendRequest<ChargeRead>(
+      {url: `/charges/${chargeId}`, method: 'GET'
+    },
+      options);
+    }
+
+/**
+ * @summary Update Charge
+ */
+export const updateCharge = (
+    chargeId: string,
+    chargePatch: ChargePatch,
+ options?: SecondParameter<typeof sendRequest<ChargeRead>>,) => {
+      return sendRequest<ChargeRead>(
+      {url: `/charges/${chargeId}`, method: 'PATCH',
+      headers: {'Content-Type': 'application/json', },
+      data: chargePatch
+    },
+      options);
+    }
+
+/**
+ * @summary Delete Charge
+ */
+export const deleteCharge = (
+    chargeId: string,
+ options?: SecondParameter<typeof sendRequest<void>>,) => {
+      return sendRequest<void>(
+      {url: `/charges/${chargeId}`, method: 'DELETE'
+    },
+      options);
+    }
+
+/**
+ * @summary List Shortcuts
+ */
+export const listShortcuts = (
+    params?: ListShortcutsParams,
+ options?: SecondParameter<typeof sendRequest<PageShortcutRead>>,) => {
+      return sendRequest<PageShortcutRead>(
+      {url: `/shortcuts`, method: 'GET',
+        params
+    },
+      options);
+    }
+
+/**
+ * @summary Create Shortcut
+ */
+export const createShortcut = (
+    shortcutCreate: ShortcutCreate,
+ options?: SecondParameter<typeof sendRequest<ShortcutRead>>,) => {
+      return sendRequest<ShortcutRead>(
+      {url: `/shortcuts`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: shortcutCreate
+    },
+      options);
+    }
+
+/**
+ * @summary Reorder Shortcuts
+ */
+export const reorderShortcuts = (
+    shortcutOrder: ShortcutOrder,
+ options?: SecondParameter<typeof sendRequest<void>>,) => {
+      return sendRequest<void>(
+      {url: `/shortcuts/order`, method: 'PUT',
+      headers: {'Content-Type': 'application/json', },
+      data: shortcutOrder
+    },
+      options);
+    }
+
+/**
+ * @summary Get Shortcut
+ */
+export const getShortcut = (
+    shortcutId: string,
+ options?: SecondParameter<typeof sendRequest<ShortcutRead>>,) => {
+      return sendRequest<ShortcutRead>(
+      {url: `/shortcuts/${shortcutId}`, method: 'GET'
+    },
+      options);
+    }
+
+/**
+ * @summary Update Shortcut
+ */
+export const updateShortcut = (
+    shortcutId: string,
+    shortcutPatch: ShortcutPatch,
+ options?: SecondParameter<typeof sendRequest<ShortcutRead>>,) => {
+      return sendRequest<ShortcutRead>(
+      {url: `/shortcuts/${shortcutId}`, method: 'PATCH',
+      headers: {'Content-Type': 'application/json', },
+      data: shortcutPatch
+    },
+      options);
+    }
+
+/**
+ * @summary Delete Shortcut
+ */
+export const deleteShortcut = (
+    shortcutId: string,
+ options?: SecondParameter<typeof sendRequest<void>>,) => {
+      return sendRequest<void>(
+      {url: `/shortcuts/${shortcutId}`, method: 'DELETE'
+    },
+      options);
+    }
+
+/**
+ * @summary Request Code
+ */
+export const requestCode = (
+    codeRequest: CodeRequest,
+ options?: SecondParameter<typeof sendRequest<void>>,) => {
+      return sendRequest<void>(
+      {url: `/auth/code`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: codeRequest
+    },
+      options);
+    }
+
+/**
+ * @summary Verify Code
+ */
+export const verifyCode = (
+    codeVerification: CodeVerification,
+ options?: SecondParameter<typeof sendRequest<TokenPair>>,) => {
+      return sendRequest<TokenPair>(
+      {url: `/auth/verify`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: codeVerification
+    },
+      options);
+    }
+
+/**
+ * @summary Refresh Session
+ */
+export const refreshSession = (
+    refreshTokenBody: RefreshTokenBody,
+ options?: SecondParameter<typeof sendRequest<TokenPair>>,) => {
+      return sendRequest<TokenPair>(
+      {url: `/auth/refresh`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: refreshTokenBody
+    },
+      options);
+    }
+
+/**
+ * @summary Revoke Session
+ */
+export const revokeSession = (
+    refreshTokenBody: RefreshTokenBody,
+ options?: SecondParameter<typeof sendRequest<void>>,) => {
+      return sendRequest<void>(
+      {url: `/auth/logout`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: refreshTokenBody
+    },
+      options);
+    }
+
+/**
+ * @summary Register Clinic
+ */
+export const registerClinic = (
+    clinicRegistration: ClinicRegistration,
+ options?: SecondParameter<typeof sendRequest<TokenPair>>,) => {
+      return sendRequest<TokenPair>(
+      {url: `/clinics`, method: 'POST',
+      headers: {'Content-Type': 'application/json', },
+      data: clinicRegistration
+    },
+      options);
+    }
+
+/**
+ * @summary Update Clinic
+ */
+export const updateClinic = (
+    clinicPatch: ClinicPatch,
+ options?: SecondParameter<typeof sendRequest<ClinicRead>>,) => {
+      return sendRequest<ClinicRead>(
+      {url: `/clinic`, method: 'PATCH',
+      headers: {'Content-Type': 'application/json', },
+      data: clinicPatch
+    },
+      options);
+    }
+
+export type CheckHealthResult = NonNullable<Awaited<ReturnType<typeof checkHealth>>>
+export type ListTransactionsResult = NonNullable<Awaited<ReturnType<typeof listTransactions>>>
+export type CreateTransactionResult = NonNullable<Awaited<ReturnType<typeof createTransaction>>>
+export type GetTransactionResult = NonNullable<Awaited<ReturnType<typeof getTransaction>>>
+export type UpdateTransactionResult = NonNullable<Awaited<ReturnType<typeof updateTransaction>>>
+export type DeleteTransactionResult = NonNullable<Awaited<ReturnType<typeof deleteTransaction>>>
+export type RestoreTransactionResult = NonNullable<Awaited<ReturnType<typeof restoreTransaction>>>
+export type GetMeResult = NonNullable<Awaited<ReturnType<typeof getMe>>>
+export type UpdateMeResult = NonNullable<Awaited<ReturnType<typeof updateMe>>>
+export type ListMembersResult = NonNullable<Awaited<ReturnType<typeof listMembers>>>
+export type InviteMemberResult = NonNullable<Awaited<ReturnType<typeof inviteMember>>>
+export type UpdateMemberResult = NonNullable<Awaited<ReturnType<typeof updateMember>>>
+export type CreatePatientResult = NonNullable<Awaited<ReturnType<typeof createPatient>>>
+export type GetPatientResult = NonNullable<Awaited<ReturnType<typeof getPatient>>>
+export type UpdatePatientResult = NonNullable<Awaited<ReturnType<typeof updatePatient>>>
+export type DeletePatientResult = NonNullable<Awaited<ReturnType<typeof deletePatient>>>
+export type CreateAppointmentResult = NonNullable<Awaited<ReturnType<typeof createAppointment>>>
+export type GetAppointmentResult = NonNullable<Awaited<ReturnType<typeof getAppointment>>>
+export type UpdateAppointmentResult = NonNullable<Awaited<ReturnType<typeof updateAppointment>>>
+export type DeleteAppointmentResult = NonNullable<Awaited<ReturnType<typeof deleteAppointment>>>
+export type CreateChargeResult = NonNullable<Awaited<ReturnType<typeof createCharge>>>
+export type GetChargeResult = NonNullable<Awaited<ReturnType<typeof getCharge>>>
+export type UpdateChargeResult = NonNullable<Awaited<ReturnType<typeof updateCharge>>>
+export type DeleteChargeResult = NonNullable<Awaited<ReturnType<typeof deleteCharge>>>
+export type ListShortcutsResult = NonNullable<Awaited<ReturnType<typeof listShortcuts>>>
+export type CreateShortcutResult = NonNullable<Awaited<ReturnType<typeof createShortcut>>>
+export type ReorderShortcutsResult = NonNullable<Awaited<ReturnType<typeof reorderShortcuts>>>
+export type GetShortcutResult = NonNullable<Awaited<ReturnType<typeof getShortcut>>>
+export type UpdateShortcutResult = NonNullable<Awaited<ReturnType<typeof updateShortcut>>>
+export type DeleteShortcutResult = NonNullable<Awaited<ReturnType<typeof deleteShortcut>>>
+export type RequestCodeResult = NonNullable<Awaited<ReturnType<typeof requestCode>>>
+export type VerifyCodeResult = NonNullable<Awaited<ReturnType<typeof verifyCode>>>
+export type RefreshSessionResult = NonNullable<Awaited<ReturnType<typeof refreshSession>>>
+export type RevokeSessionResult = NonNullable<Awaited<ReturnType<typeof revokeSession>>>
+export type RegisterClinicResult = NonNullable<Awaited<ReturnType<typeof registerClinic>>>
+export type UpdateClinicResult = NonNullable<Awaited<ReturnType<typeof updateClinic>>>

@@ -1,0 +1,28 @@
+import Hospital from 'lucide-react-native/icons/hospital';
+import type { ReactNode } from 'react';
+
+import type { ClinicChoice } from '@/api/generated/api.schemas';
+import { RowGroup } from '@/components/ui/Card';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { Row } from '@/components/ui/Row';
+
+export interface ClinicChoiceListProps {
+  clinics: ClinicChoice[];
+  onSelect: (clinicId: string) => void;
+}
+
+export function ClinicChoiceList({ clinics, onSelect }: ClinicChoiceListProps): ReactNode {
+  return (
+    <RowGroup>
+      {clinics.map(({ id, name }) => (
+        <Row
+          key={id}
+          title={name}
+          leading={<IconCircle icon={Hospital} tone="blue" />}
+          hasChevron
+          onPress={() => onSelect(id)}
+        />
+      ))}
+    </RowGroup>
+  );
+}

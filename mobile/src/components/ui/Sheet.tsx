@@ -1,0 +1,111 @@
+import { Sheet as TamaguiSheet } from '@tamagui/sheet';
+import { XStack, YStack } from '@tamagui/stacks';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { space } from '@/theme/metrics';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  /** Shown above the title, in place of the close button. */
+  icon?: ReactNode;
+  /** Fills the screen's height and does not scroll, for content that has its own list. */
+  isFullHeight?: boolean;
+  /** Rendered in a portal: it can use the stores and `router`, but no context of the screen. */
+  children: ReactNode;
+}
+
+function SheetContent({ title, icon, isFullHeight, onClose, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const maxHeight = useWindowDimensions().height - insets.top - space.lg;
+  return (
+    <YStack
+      maxHeight={maxHeight}
+      height={isFullHeight ? maxHeight : undefined}
+      paddingBottom={Math.max(keyboardHeight, insets.bottom)}
+    >
+      <YStack gap="md" paddingHorizontal="lg" paddingTop={icon ? 'xl' : 'md'} paddingBottom="sm">
+        {icon}
+        <XStack alignItems="center" gap="sm">
+          <Text role="heading" variant="heading" flex={1}>
+            {title}
+          </Text>
+          {!icon && (
+            <IconButton
+              icon={X}
+              label={t('common.close')}
+              backgroundColor="surfaceInset"
+              onPress={onClose}
+            />
+          )}
+        </XStack>
+      </YStack>
+      {isFullHeight ? (
+        <YStack flex={1} gap="md" paddingHorizontal="lg">
+          {children}
+        </YStack>
+      ) : (
+        <TamaguiSheet.ScrollView keyboardShouldPersistTaps="handled">
+          <YStack gap="md" paddingHorizontal="lg" paddingTop="xs" paddingBottom="lg">
+            {children}
+          </YStack>
+        </TamaguiSheet.ScrollView>
+      )}
+    </YStack>
+  );
+}
+
+export function Sheet(props: SheetProps): ReactNode {
+  const { isOpen, onClose, title, isFullHeight } = props;
+  const transition = useReducedMotion() ? 'instant' : 'quick';
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    if (isOpen) {
+      if (Keyboard.isVisible()) {
+        Keyboard.dismiss();
+      }
+      const listener = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
+      return () => listener.remove();
+    }
+  }, [isOpen]);
+
+  return (
+    <TamaguiSheet
+      modal
+      aria-label={title}
+      open={isOpen}
+      onOpenChange={(shouldOpen: boolean) => !shouldOpen && onClose()}
+      snapPointsMode="fit"
+      dismissOnSnapToBottom
+      disableDrag={isFullHeight}
+      unmountChildrenWhenHidden
+      transition={transition}
+    >
+      <TamaguiSheet.Overlay
+        transition={transition}
+        backgroundColor="scrim"
+        opacity="1 enter:0 exit:0"
+      />
+      <TamaguiSheet.Container>
+        <TamaguiSheet.Background backgroundColor="card" borderRadius="sheet" />
+        <SheetContent {...props} />
+      </TamaguiSheet.Container>
+    </TamaguiSheet>
+  );
+}

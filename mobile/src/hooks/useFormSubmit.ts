@@ -1,0 +1,50 @@
+import { useRef, useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import { playSuccessHaptic } from '@/services/haptics';
+
+import { showErrorToast } from './useOnlineWrite';
+
+export interface FormSubmit {
+  submitForm: () => Promise<void>;
+  isSaving: boolean;
+  /** Pass to FormExitGuard, which then closes the screen. */
+  isSaved: boolean;
+}
+
+/**
+ * Validate and save a form once, however often Save is pressed. The form stays open with its input
+ * if saveValues rejects, which shows the error, or resolves to false.
+ */
+export function useFormSubmit<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  saveValues: (values: Values) => Promise<unknown>,
+): FormSubmit {
+  const isLocked = useRef(false);
+  const [status, setStatus] = useState<'editing' | 'saving' | 'saved'>('editing');
+
+  async function saveOnce(values: Values): Promise<void> {
+    if (isLocked.current) {
+      return;
+    }
+    isLocked.current = true;
+    setStatus('saving');
+    try {
+      if ((await saveValues(values)) !== false) {
+        playSuccessHaptic();
+        setStatus('saved');
+        return;
+      }
+    } catch (error) {
+      showErrorToast(error);
+    }
+    isLocked.current = false;
+    setStatus('editing');
+  }
+
+  return {
+    submitForm: () => form.handleSubmit(saveOnce)(),
+    isSaving: status === 'saving',
+    isSaved: status === 'saved',
+  };
+}

@@ -1,0 +1,27 @@
+export const auth = {
+  tagline: 'Your clinic’s patients, payments and schedule, shared with your team.',
+  sendCode: 'Send me a code',
+  newHere: 'New here?',
+  freeTrial: 'Free for 14 days',
+  sessionEnded: 'You were signed out. Sign in again to continue.',
+  register: {
+    title: 'Register clinic',
+    message: 'Free for 14 days, no card needed. You can invite your team once you’re in.',
+    clinicName: 'Clinic name',
+    clinicNameRequired: 'Enter the clinic’s name.',
+    adminName: 'Your name',
+    adminNameRequired: 'Enter your name.',
+    emailHint: 'We’ll send a code to confirm it.',
+    submit: 'Create clinic',
+  },
+  code: {
+    title: 'Check your e-mail',
+    message: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+    label: '6-digit code',
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{seconds}} s',
+    resent: 'A new code is on its way.',
+  },
+  clinicChoice: { title: 'Choose a clinic', message: 'Your address is on more than one team.' },
+};

@@ -1,0 +1,55 @@
+import type { ErrorCode } from '@/api/generated/api.schemas';
+
+export const errors = {
+  network: 'The server can’t be reached. Check your connection and try again.',
+  storageWrite:
+    'This phone couldn’t store the entry, so it is not saved. Free up some space and try again.',
+  noAppForLink: 'No app on this phone can open that.',
+  loadFailed: 'This didn’t load',
+  amountRequired: 'Enter an amount above zero.',
+  invalidEmail: 'Enter an address like name@clinic.com.',
+  tooLong: 'Use at most {{maxLength}} characters. This has {{length}}.',
+  notCached: {
+    title: 'Not available offline',
+    message: 'This hasn’t been opened on this phone yet. It will load when you’re back online.',
+  },
+  missingRecord: {
+    title: 'This record is gone',
+    message: 'It was deleted, or it is no longer shared with you.',
+  },
+  fatal: {
+    title: 'Something went wrong',
+    message: 'Your saved entries are safe. If this keeps happening, restart the phone.',
+  },
+  codes: {
+    unauthorized: 'Your session has ended. Sign in again.',
+    invalid_code: 'That code is wrong or has expired. Check the newest e-mail.',
+    invalid_passkey: 'That passkey wasn’t accepted. Use an e-mailed code instead.',
+    account_not_found:
+      'No clinic uses this address. Ask your administrator to invite you, or register a clinic.',
+    member_deactivated: 'Your access to this clinic was turned off. Ask your administrator.',
+    forbidden: 'You don’t have permission to do this. Ask an administrator.',
+    clinic_read_only: 'The free trial has ended, so the clinic is read-only.',
+    invalid_signed_url: 'This link has expired. Try again.',
+    not_found: 'This record no longer exists.',
+    already_exists: 'This has already been saved.',
+    edit_conflict: 'A teammate changed this at the same time.',
+    clinic_selection_required: 'Choose a clinic to continue.',
+    email_in_use: 'Someone on your team already uses this address.',
+    last_admin: 'A clinic needs at least one active administrator.',
+    invalid_request: 'The server didn’t understand this. Update the app and try again.',
+    validation_failed: 'One of the values isn’t allowed. Check the entry and try again.',
+    invalid_charge_payment: 'This payment can’t be applied to that agreed price.',
+    invalid_image: 'This file is damaged or isn’t a photo.',
+    image_too_large: 'This photo is larger than 25 megapixels.',
+    photo_limit_reached: 'A record can hold up to 10 photos.',
+    body_too_large: 'This is too large to send.',
+    rate_limited: 'Too many codes were requested. Try again in 15 minutes.',
+    too_many_attempts: 'Too many wrong tries. Ask for a new code.',
+    address_locked: 'Too many wrong codes for this address. Try again tomorrow, or use a passkey.',
+    mail_unavailable: 'We couldn’t send the e-mail just now.',
+    database_unavailable: 'The server is unavailable just now. Try again in a moment.',
+    storage_unavailable: 'The server can’t store photos just now. Try again later.',
+    internal_error: 'Something went wrong. Try again in a moment.',
+  } satisfies Record<ErrorCode, string>,
+};

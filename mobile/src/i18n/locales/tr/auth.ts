@@ -1,0 +1,27 @@
+export const auth = {
+  tagline: 'Kliniğinizin hastaları, ödemeleri ve randevuları; tüm ekibinizle ortak.',
+  sendCode: 'Kod gönder',
+  newHere: 'Yeni misiniz?',
+  freeTrial: '14 gün ücretsiz',
+  sessionEnded: 'Oturumunuz kapatıldı. Devam etmek için yeniden giriş yapın.',
+  register: {
+    title: 'Klinik kaydı açın',
+    message: '14 gün ücretsiz, kart gerekmez. Ekibinizi girişten sonra davet edebilirsiniz.',
+    clinicName: 'Klinik adı',
+    clinicNameRequired: 'Kliniğin adını girin.',
+    adminName: 'Adınız soyadınız',
+    adminNameRequired: 'Adınızı girin.',
+    emailHint: 'Doğrulamak için bir kod göndereceğiz.',
+    submit: 'Kliniği oluştur',
+  },
+  code: {
+    title: 'E-postanıza bakın',
+    message: '{{email}} adresine 6 haneli bir kod gönderdik. Kod 10 dakika geçerli.',
+    label: '6 haneli kod',
+    submit: 'Giriş yap',
+    resend: 'Yeni kod gönder',
+    resendIn: 'Yeni kod için {{seconds}} sn',
+    resent: 'Yeni kod gönderildi.',
+  },
+  clinicChoice: { title: 'Klinik seçin', message: 'Adresiniz birden fazla ekipte kayıtlı.' },
+};

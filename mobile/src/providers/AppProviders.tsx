@@ -1,0 +1,33 @@
+import { PortalProvider } from '@tamagui/portal';
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { queryClient } from '@/api/queryClient';
+import { ConfirmationHost } from '@/components/ui/ConfirmationHost';
+import { ToastHost } from '@/components/ui/ToastHost';
+
+import { ThemeProvider } from './ThemeProvider';
+
+export interface AppProvidersProps {
+  children: ReactNode;
+}
+
+export function AppProviders({ children }: AppProvidersProps): ReactNode {
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider>
+            <PortalProvider shouldAddRootHost>
+              {children}
+              <ConfirmationHost />
+            </PortalProvider>
+            <ToastHost />
+          </ThemeProvider>
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

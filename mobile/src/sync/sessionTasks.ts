@@ -1,0 +1,19 @@
+import type { MemberStorage } from '@/services/memberStorage';
+
+import { startCachePersistence } from './cachePersistence';
+import { startLiveEvents } from './liveEvents';
+import { startMeSync } from './meSync';
+import { startMutationWorker } from './mutationWorker';
+
+export type StopTask = () => void | Promise<void>;
+
+/** Work that runs while a member is signed in. Starting it must not wait for the network. */
+type StartTask = (storage: MemberStorage) => StopTask | Promise<StopTask>;
+
+/** Started in this order, and stopped in reverse order when the session ends. */
+export const SESSION_TASKS: StartTask[] = [
+  startCachePersistence,
+  startMeSync,
+  startMutationWorker,
+  startLiveEvents,
+];

@@ -1,0 +1,25 @@
+import { TextInput } from 'react-native';
+
+import type { DateTimeInputProps } from '@/services/dateTimePicker';
+import type { Services } from '@/services/registry';
+
+/** Accepts a wall-clock time as text, such as "2027-01-22T10:00". */
+function FakeDateTimeInput({ onChange }: DateTimeInputProps) {
+  return (
+    <TextInput testID="date-time-input" onChangeText={(text) => onChange(new Date(`${text}Z`))} />
+  );
+}
+
+export function createFakeServices(): Services {
+  const secureValues = new Map<string, string>();
+  return {
+    apiUrl: 'https://vezne.example',
+    deviceName: 'Test phone',
+    secureStore: {
+      getItem: async (key) => secureValues.get(key) ?? null,
+      setItem: async (key, value) => void secureValues.set(key, value),
+      removeItem: async (key) => void secureValues.delete(key),
+    },
+    dateTimePicker: { presentation: 'inline', Input: FakeDateTimeInput },
+  };
+}
