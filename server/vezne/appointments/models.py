@@ -9,6 +9,8 @@ from vezne.base_model import build_foreign_key, build_optional_link, get_current
 from vezne.patients.models import PatientLinkedRecord
 from vezne.photos.models import PhotoOwnerType, select_photo_count
 
+MAX_DURATION_HOURS = 24
+
 
 class AppointmentKind(StrEnum):
     SURGERY = auto()

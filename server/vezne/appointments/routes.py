@@ -1,15 +1,30 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
-from vezne.appointments import service
+from vezne.appointments import queries, service
 from vezne.appointments.models import Appointment
-from vezne.appointments.schemas import AppointmentCreate, AppointmentPatch, AppointmentRead
+from vezne.appointments.schemas import (
+    AppointmentCreate,
+    AppointmentFilters,
+    AppointmentPatch,
+    AppointmentRead,
+)
 from vezne.auth.dependencies import Reader, Writer
+from vezne.pagination import Page
 from vezne.records import get_record
 from vezne.resources import AppResources, DbSession
 
 router = APIRouter(prefix="/appointments", tags=["appointments"])
+
+
+@router.get("")
+async def list_appointments(
+    db_session: DbSession, actor: Reader, filters: Annotated[AppointmentFilters, Query()]
+) -> Page[AppointmentRead]:
+    """List the appointments that intersect the date range, earliest first."""
+    return await queries.list_appointments(db_session, actor.clinic, filters)
 
 
 @router.post("", status_code=201, response_model=AppointmentRead)

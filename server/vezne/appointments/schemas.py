@@ -3,7 +3,8 @@ from typing import Literal
 from uuid import UUID
 
 from vezne.appointments.models import AppointmentKind, AppointmentStatus
-from vezne.base_schema import Instant, Note, RequestSchema, ResponseSchema
+from vezne.base_schema import ClinicDate, Instant, Note, RequestSchema, ResponseSchema
+from vezne.pagination import PageParams
 from vezne.patches import OMITTED
 
 ReminderMinutes = Literal[0, 15, 60, 1440]
@@ -47,3 +48,9 @@ class AppointmentRead(ResponseSchema):
     photo_count: int
     created_by: UUID
     created_at: datetime
+
+
+class AppointmentFilters(PageParams):
+    start_date: ClinicDate | None = None
+    end_date: ClinicDate | None = None
+    patient_id: UUID | None = None

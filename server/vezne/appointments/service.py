@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from vezne.activity.models import Action
 from vezne.activity.service import record_activity
-from vezne.appointments.models import Appointment
+from vezne.appointments.models import MAX_DURATION_HOURS, Appointment
 from vezne.appointments.schemas import AppointmentCreate, AppointmentPatch, AppointmentRead
 from vezne.errors import InvalidInputError
 from vezne.members.models import Member
@@ -16,8 +16,6 @@ from vezne.photos.models import PhotoOwnerType
 from vezne.photos.service import delete_owner_photos
 from vezne.photos.storage import PhotoStorage
 from vezne.records import find_record, get_record, insert_record
-
-MAX_DURATION_HOURS = 24
 
 
 def validate_duration(appointment: Appointment) -> None:
