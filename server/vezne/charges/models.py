@@ -1,14 +1,48 @@
 from datetime import datetime
 from decimal import Decimal
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, case, func, select
+from sqlalchemy import (
+    CheckConstraint,
+    ColumnElement,
+    Index,
+    ScalarSelect,
+    Text,
+    case,
+    cast,
+    func,
+    select,
+)
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
 from vezne.base_model import ClinicRecord, build_foreign_key, build_optional_link, get_current_time
 from vezne.money import Currency, TransactionType
 from vezne.photos.models import PhotoOwnerType, select_photo_count
 from vezne.transactions.models import Transaction
+
+UNSIGNED_COVERED_AMOUNT = func.coalesce(Transaction.applied_amount, Transaction.amount)
+# What a transaction pays of its charge, in the charge's currency. A refund is negative.
+COVERED_AMOUNT = case(
+    (Transaction.type == TransactionType.INCOME, UNSIGNED_COVERED_AMOUNT),
+    else_=-UNSIGNED_COVERED_AMOUNT,
+)
+
+
+def select_over_payments(
+    charge: type[ClinicRecord], aggregate: ColumnElement[Any]
+) -> ScalarSelect[Any]:
+    return (
+        select(aggregate)
+        .where(
+            Transaction.clinic_id == charge.clinic_id,
+            Transaction.charge_id == charge.id,
+            Transaction.deleted_at.is_(None),
+        )
+        .correlate_except(Transaction)
+        .scalar_subquery()
+    )
 
 
 class Charge(ClinicRecord):
@@ -41,20 +75,17 @@ class Charge(ClinicRecord):
     @classmethod
     def paid_amount(cls) -> Mapped[Decimal]:
         """Payments minus refunds, in the charge's currency."""
-        covered_amount = func.coalesce(Transaction.applied_amount, Transaction.amount)
-        signed_amount = case(
-            (Transaction.type == TransactionType.INCOME, covered_amount), else_=-covered_amount
-        )
         return column_property(
-            select(func.coalesce(func.sum(signed_amount), 0))
-            .where(
-                Transaction.clinic_id == cls.clinic_id,
-                Transaction.charge_id == cls.id,
-                Transaction.deleted_at.is_(None),
-            )
-            .correlate_except(Transaction)
-            .scalar_subquery()
+            select_over_payments(cls, func.coalesce(func.sum(COVERED_AMOUNT), 0))
         )
+
+    @declared_attr
+    @classmethod
+    def payments(cls) -> Mapped[dict[str, Any]]:
+        """COVERED_AMOUNT as a decimal string, by transaction id."""
+        amounts_by_id = func.jsonb_object_agg(Transaction.id, cast(COVERED_AMOUNT, Text))
+        amounts_or_empty = func.coalesce(amounts_by_id, func.jsonb_build_object(), type_=JSONB)
+        return column_property(select_over_payments(cls, amounts_or_empty))
 
     @property
     def balance(self) -> Decimal:

@@ -1,15 +1,24 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from vezne.auth.dependencies import AdminWriter, Reader, Writer
 from vezne.charges import service
 from vezne.charges.models import Charge
-from vezne.charges.schemas import ChargeCreate, ChargePatch, ChargeRead
+from vezne.charges.schemas import ChargeCreate, ChargeFilters, ChargePatch, ChargeRead
+from vezne.pagination import Page
 from vezne.records import get_record
 from vezne.resources import AppResources, DbSession
 
 router = APIRouter(prefix="/charges", tags=["charges"])
+
+
+@router.get("")
+async def list_charges(
+    db_session: DbSession, _actor: Reader, filters: Annotated[ChargeFilters, Query()]
+) -> Page[ChargeRead]:
+    return await service.list_charges(db_session, filters)
 
 
 @router.post("", status_code=201, response_model=ChargeRead)

@@ -1,8 +1,11 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from vezne.base_schema import Name, Note, RequestSchema, ResponseSchema
 from vezne.money import Amount, Currency, Total
+from vezne.pagination import PageParams
 from vezne.patches import OMITTED
 
 
@@ -36,6 +39,14 @@ class ChargeRead(ResponseSchema):
     note: str | None
     paid_amount: Total
     balance: Total
+    payments: dict[str, Total] = Field(
+        description="What each transaction covers, by transaction id. A refund is negative."
+    )
     photo_count: int
     created_by: UUID
     created_at: datetime
+
+
+class ChargeFilters(PageParams):
+    patient_id: UUID | None = None
+    balance_due: bool = Field(default=False, description="Only those with a positive balance.")

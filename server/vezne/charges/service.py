@@ -1,14 +1,17 @@
 from uuid import UUID
 
-from sqlalchemy import update
+from pydantic import TypeAdapter
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vezne.activity.models import Action
 from vezne.activity.service import record_activity
+from vezne.base_schema import Instant
 from vezne.charges.models import Charge
-from vezne.charges.schemas import ChargeCreate, ChargePatch, ChargeRead
+from vezne.charges.schemas import ChargeCreate, ChargeFilters, ChargePatch, ChargeRead
 from vezne.errors import NotFoundError
 from vezne.members.models import Member
+from vezne.pagination import Keyset, Page, fetch_page
 from vezne.patches import apply_changes, get_changes, require_no_conflict
 from vezne.patients.links import resolve_patient_link
 from vezne.photos.models import PhotoOwnerType
@@ -17,6 +20,17 @@ from vezne.photos.storage import PhotoStorage
 from vezne.records import find_record, get_record, insert_record
 from vezne.shortcuts.models import Shortcut
 from vezne.transactions.models import Transaction
+
+OLDEST_FIRST = Keyset((Charge.created_at, Charge.id), TypeAdapter(tuple[Instant, UUID]))
+
+
+async def list_charges(db_session: AsyncSession, filters: ChargeFilters) -> Page[ChargeRead]:
+    query = select(Charge)
+    if filters.patient_id is not None:
+        query = query.where(Charge.patient_id == filters.patient_id)
+    if filters.balance_due:
+        query = query.where(Charge.amount > Charge.paid_amount)
+    return await fetch_page(db_session, query, OLDEST_FIRST, filters, ChargeRead)
 
 
 async def create_charge(db_session: AsyncSession, actor: Member, body: ChargeCreate) -> Charge:

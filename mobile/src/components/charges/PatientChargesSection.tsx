@@ -1,0 +1,52 @@
+import { YStack } from '@tamagui/stacks';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { Touchable } from '@/components/ui/Touchable';
+import { usePatientCharges } from '@/hooks/useCharges';
+import { useMe } from '@/hooks/useMe';
+
+import { ChargeProgress } from './ChargeProgress';
+
+export interface PatientChargesSectionProps {
+  patientId: string;
+  patientName: string;
+}
+
+export function PatientChargesSection({
+  patientId,
+  patientName,
+}: PatientChargesSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const { isReadOnly } = useMe();
+  const charges = usePatientCharges(patientId);
+  return (
+    <RowGroup>
+      {charges.map((charge) => (
+        <Touchable
+          key={charge.id}
+          padding="lg"
+          onPress={() =>
+            router.push({ pathname: `/charges/${charge.id}`, params: { patientName } })
+          }
+        >
+          <ChargeProgress charge={charge} />
+        </Touchable>
+      ))}
+      <YStack paddingVertical={2}>
+        <Button
+          isCompact
+          variant="text"
+          icon={Plus}
+          label={t('charges.add')}
+          disabled={isReadOnly}
+          onPress={() => router.push({ pathname: '/charges/new', params: { patientId } })}
+        />
+      </YStack>
+    </RowGroup>
+  );
+}
