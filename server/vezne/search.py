@@ -1,8 +1,13 @@
-"""Text normalization for searches that ignore case, accents and word order."""
+"""Search that ignores case, accents and word order. The app's utils/search.ts mirrors it."""
 
+import re
 import unicodedata
 
 from anyascii import anyascii
+
+# Latin letters without a decomposition (ı, ł, ß), typographic dashes and quotes, and all digits.
+ASCII_VARIANTS = re.compile(r"[\u00c0-\u02ff\u1e9e\u2010-\u201f\d]")
+APOSTROPHES = re.compile(r"['`]")
 
 
 def fold_case(text: str) -> str:
@@ -10,16 +15,28 @@ def fold_case(text: str) -> str:
     return unicodedata.normalize("NFC", text).replace("İ", "i").casefold().replace("ı", "i")
 
 
+def remove_categories(text: str, *categories: str) -> str:
+    return "".join(char for char in text if unicodedata.category(char) not in categories)
+
+
 def fold_text(text: str) -> str:
-    """Remove case and accents, and keep the script."""
-    decomposed = unicodedata.normalize("NFKD", text)
-    return fold_case("".join(char for char in decomposed if not unicodedata.combining(char)))
+    """Remove case, accents and apostrophes, and keep the script."""
+    # Mn is combining marks. Cf includes the invisible direction marks in pasted text.
+    text = remove_categories(unicodedata.normalize("NFKD", text), "Mn", "Cf")
+    text = ASCII_VARIANTS.sub(lambda match: anyascii(match[0]), text)
+    return APOSTROPHES.sub("", text).lower().replace("ς", "σ")
+
+
+def transliterate_text(text: str) -> str:
+    """Return text folded and in Latin letters."""
+    # anyascii would spell out the name of each emoji (category So).
+    return fold_text(anyascii(remove_categories(unicodedata.normalize("NFC", text), "So")))
 
 
 def build_search_text(*values: str | None) -> str:
     """Return each distinct word of values, folded, in its own script and in Latin letters."""
     text = " ".join(value for value in values if value)
-    words = [*fold_text(text).split(), *anyascii(text).lower().split()]
+    words = [*fold_text(text).split(), *transliterate_text(text).split()]
     return " ".join(dict.fromkeys(words))
 
 
