@@ -38,15 +38,6 @@ interface Fixtures {
   captureScreen: (name: string) => Promise<void>;
 }
 
-/** react-native-safe-area-context reads the insets from the padding of a hidden element. */
-async function emulateSafeArea(page: Page, padding: string) {
-  await page.addInitScript((css) => {
-    const styleSheet = new CSSStyleSheet();
-    styleSheet.replaceSync(css);
-    document.adoptedStyleSheets = [styleSheet];
-  }, `body > div[style*="safe-area-inset"] { padding: ${padding} !important; }`);
-}
-
 async function waitUntilStill(page: Page) {
   let previousFrame: Buffer = Buffer.alloc(0);
   await expect(async () => {
@@ -77,7 +68,9 @@ export const test = base.extend<Appearance & Fixtures>({
     });
   },
   captureScreen: async ({ page, language, colorScheme, viewport }, provide) => {
-    await emulateSafeArea(page, viewport!.width > 320 ? '47px 0 34px' : '20px 0 0');
+    const devTools = await page.context().newCDPSession(page);
+    const insets = viewport!.width > 320 ? { top: 47, bottom: 34 } : { top: 20, bottom: 0 };
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await provide(async (name) => {
       await waitUntilStill(page);
       await page.screenshot({

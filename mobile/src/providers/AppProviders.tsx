@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from '@/api/queryClient';
 import { ConfirmationHost } from '@/components/ui/ConfirmationHost';
@@ -17,17 +18,19 @@ export interface AppProvidersProps {
 export function AppProviders({ children }: AppProvidersProps): ReactNode {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
-      <KeyboardProvider>
-        <QueryClientProvider client={queryClient}>
-          <ThemeProvider>
-            <PortalProvider shouldAddRootHost>
-              {children}
-              <ConfirmationHost />
-            </PortalProvider>
-            <ToastHost />
-          </ThemeProvider>
-        </QueryClientProvider>
-      </KeyboardProvider>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <QueryClientProvider client={queryClient}>
+            <ThemeProvider>
+              <PortalProvider shouldAddRootHost>
+                {children}
+                <ConfirmationHost />
+              </PortalProvider>
+              <ToastHost />
+            </ThemeProvider>
+          </QueryClientProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
