@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ARRAY, BigInteger, Enum, Identity, Index, Text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, query_expression
 
 from vezne.base_model import ClinicScoped, build_foreign_key, get_current_time, list_enum_values
 from vezne.photos.models import PhotoOwnerType
@@ -50,7 +50,7 @@ class ActivityEvent(ClinicScoped):
         Enum(Entity, native_enum=False, length=32, values_callable=list_enum_values)
     )
     entity_id: Mapped[UUID]
-    # The record's label at the time. Never the name of a patient or a member.
+    # The record's label at the time, or an export's kind. Never a person's name.
     summary: Mapped[str] = mapped_column(default="")
     changed_fields: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
     old_values: Mapped[dict[str, Any] | None]
@@ -61,3 +61,10 @@ class ActivityEvent(ClinicScoped):
     owner_type: Mapped[PhotoOwnerType | None]
     owner_id: Mapped[UUID | None]
     at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    # Not stored: activity.queries resolves these when the log is read.
+    actor_name: Mapped[str | None] = query_expression()
+    patient_name: Mapped[str | None] = query_expression()
+    old_patient_name: Mapped[str | None] = query_expression()
+    member_name: Mapped[str | None] = query_expression()
+    is_record_deleted: Mapped[bool] = query_expression()
