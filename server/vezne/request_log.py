@@ -2,12 +2,16 @@
 
 import logging
 import time
+from contextvars import ContextVar
 from uuid import uuid4
 
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 logger = logging.getLogger(__name__)
+
+# Never reset: uvicorn logs an unhandled exception in the request's task, after this middleware.
+current_request_id: ContextVar[str | None] = ContextVar("current_request_id", default=None)
 
 
 class RequestLogMiddleware:
@@ -19,6 +23,7 @@ class RequestLogMiddleware:
             await self.app(scope, receive, send)
             return
         request_id = uuid4().hex
+        current_request_id.set(request_id)
         start_time = time.perf_counter()
         status_code = 500
 
@@ -36,8 +41,7 @@ class RequestLogMiddleware:
             await self.app(scope, receive, send_with_request_id)
         finally:
             logger.info(
-                "request_id=%s method=%s route=%s status=%d duration_ms=%.1f",
-                request_id,
+                "method=%s route=%s status=%d duration_ms=%.1f",
                 scope["method"],
                 getattr(scope.get("route"), "path", "unmatched"),
                 status_code,

@@ -1,0 +1,52 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MemberRead } from '@/api/generated/api.schemas';
+import { RowGroup } from '@/components/ui/Card';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { Row } from '@/components/ui/Row';
+import { useDeleteMemberSessions } from '@/hooks/useAuthSessions';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { showErrorToast } from '@/hooks/useOnlineWrite';
+import { requestConfirmation } from '@/stores/confirmation';
+import { showToast } from '@/stores/toast';
+
+export interface SignOutMemberButtonProps {
+  member: MemberRead;
+}
+
+export function SignOutMemberButton({ member }: SignOutMemberButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const deletion = useDeleteMemberSessions();
+  const { id, name } = member;
+
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('security.member.title'),
+      message: t('security.member.message', { name }),
+      confirmLabel: t('security.member.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deletion.mutate(id, {
+        onSuccess: () => showToast({ message: t('security.member.signedOut', { name }) }),
+        onError: showErrorToast,
+      });
+    }
+  }
+
+  return (
+    <RowGroup>
+      <Row
+        title={t('security.member.signOut')}
+        subtitle={t('security.member.hint')}
+        subtitleLineCount={0}
+        leading={<IconCircle icon={LogOut} tone="amber" />}
+        disabled={!isOnline || deletion.isPending}
+        onPress={confirmSignOut}
+      />
+    </RowGroup>
+  );
+}

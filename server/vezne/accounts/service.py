@@ -1,0 +1,64 @@
+"""A member's auth sessions, and the deletion of an account or a clinic."""
+
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from vezne.accounts.schemas import AuthSessionRead
+from vezne.activity.models import Action
+from vezne.activity.service import record_activity
+from vezne.auth.models import AuthSession
+from vezne.auth.permissions import require_admin
+from vezne.auth.sessions import end_sessions
+from vezne.auth.tokens import REFRESH_TOKEN_LIFETIME
+from vezne.base_model import get_current_time
+from vezne.base_schema import Instant
+from vezne.members.models import Member
+from vezne.members.service import require_another_admin
+from vezne.pagination import Keyset, Page, PageParams, fetch_page
+from vezne.passkeys.models import Passkey
+from vezne.records import get_record
+
+NEWEST_FIRST = Keyset(
+    (AuthSession.created_at, AuthSession.id), TypeAdapter(tuple[Instant, UUID]), descending=True
+)
+
+
+async def list_sessions(
+    db_session: AsyncSession, actor: Member, current_session_id: UUID, params: PageParams
+) -> Page[AuthSessionRead]:
+    """List the auth sessions of actor whose refresh token has not expired."""
+    query = select(AuthSession).where(
+        AuthSession.member_id == actor.id,
+        AuthSession.refreshed_at > get_current_time() - REFRESH_TOKEN_LIFETIME,
+    )
+    page = await fetch_page(db_session, query, NEWEST_FIRST, params, AuthSessionRead)
+    for auth_session in page.items:
+        auth_session.is_current = auth_session.id == current_session_id
+    return page
+
+
+async def delete_session(db_session: AsyncSession, actor: Member, auth_session_id: UUID) -> None:
+    """End one of actor's own auth sessions. Any other auth_session_id has no effect."""
+    await end_sessions(
+        db_session, (AuthSession.id == auth_session_id) & (AuthSession.member_id == actor.id)
+    )
+
+
+async def delete_member_sessions(db_session: AsyncSession, actor: Member, member_id: UUID) -> None:
+    require_admin(actor)
+    member = await get_record(db_session, Member, member_id)
+    await end_sessions(db_session, AuthSession.member_id == member.id)
+
+
+async def delete_account(db_session: AsyncSession, actor: Member) -> None:
+    """Anonymize actor, whose row stays as the author of its records."""
+    await require_another_admin(db_session, actor)
+    await end_sessions(db_session, AuthSession.member_id == actor.id)
+    await db_session.execute(delete(Passkey).where(Passkey.member_id == actor.id))
+    await record_activity(db_session, actor, Action.DELETE, actor)
+    actor.name = None
+    actor.email = None
+    actor.active = False
