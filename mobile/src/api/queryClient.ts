@@ -23,6 +23,7 @@ export type QueryRoot =
   | 'reports'
   | 'sessions'
   | 'shortcuts'
+  | 'timeZones'
   | 'transactions';
 
 declare module '@tanstack/react-query' {

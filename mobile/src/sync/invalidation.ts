@@ -4,13 +4,20 @@ const COALESCING_DELAY_MS = 250;
 
 /** The queries that a write to each entity can change. */
 const AFFECTED_ROOTS = {
-  transaction: ['transactions', 'reports', 'charges', 'patients', 'notifications'],
+  transaction: [
+    'transactions',
+    'reports',
+    'charges',
+    'patients',
+    'notifications',
+    'recurringRules',
+  ],
   patient: ['patients', 'patientIndex', 'transactions', 'appointments', 'charges', 'photos'],
   appointment: ['appointments', 'photos'],
   charge: ['charges', 'patients', 'transactions'],
   photo: ['photos', 'transactions', 'patients', 'appointments', 'charges'],
   shortcut: ['shortcuts'],
-  recurring_rule: ['recurringRules'],
+  recurring_rule: ['recurringRules', 'transactions', 'reports'],
   member: ['members', 'me'],
   profile: ['members', 'me'],
   clinic: ['me', 'transactions', 'appointments', 'reports'],

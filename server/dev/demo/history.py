@@ -8,6 +8,7 @@ from uuid import uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dev.demo.rules import insert_demo_rules
 from dev.demo.sample_data import CLINICAL_NOTES, PATIENT_ORIGINS, PAYMENT_NOTES, SHORTCUTS
 from vezne.activity.models import Action
 from vezne.activity.service import build_event
@@ -49,6 +50,8 @@ class HistoryBuilder:
             day = today + timedelta(days=day_offset)
             if day == today or day.isoweekday() != 7:
                 self.add_working_day(day, has_surgery=day == today or self.random.random() < 0.45)
+        first_event_time = min(patient.created_at for patient in self.patients.values())
+        self.transactions += await insert_demo_rules(db_session, self.members[0], first_event_time)
         for records in (
             self.shortcuts.values(),
             self.patients.values(),
