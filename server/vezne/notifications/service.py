@@ -1,92 +1,130 @@
 """Stores notifications in the database transaction of the event that causes them."""
 
+from collections.abc import Collection
+from dataclasses import dataclass
 from functools import partial
-from typing import Any
 from uuid import UUID
 
-from pydantic_core import to_jsonable_python
-from sqlalchemy import literal, select
+from pydantic import BaseModel
+from sqlalchemy import Select, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vezne.activity.models import Action
-from vezne.appointments.models import Appointment
+from vezne.appointments.models import Appointment, AppointmentStatus
 from vezne.database import run_after_commit
 from vezne.members.models import Member, MemberRole
 from vezne.notifications.gateway import PushDispatcher
 from vezne.notifications.models import Notification, NotificationPreferences, NotificationType
+from vezne.notifications.schemas import (
+    ScheduleChange,
+    ScheduleChangeParameters,
+    TransactionParameters,
+)
 from vezne.realtime.schemas import NotificationMessage
 from vezne.transactions.models import Transaction
 
 
-async def notify_members(
-    db_session: AsyncSession,
-    notification_type: NotificationType,
-    parameters: dict[str, Any],
-    *,
-    actor_id: UUID | None = None,
-    entity_id: UUID | None = None,
-    role: MemberRole | None = None,
-) -> None:
-    """Notify every active member, except actor_id, who has notification_type turned on.
+@dataclass(frozen=True)
+class NotificationDraft:
+    """The values that the rows of all recipients share."""
 
-    If role is given, only members with that role are notified.
+    type: NotificationType
+    parameters: BaseModel
+    actor_id: UUID | None = None
+    entity_id: UUID | None = None
+    deduplication_key: str | None = None
+
+    def build_column_values(self) -> dict[str, object]:
+        return vars(self) | {"parameters": self.parameters.model_dump(mode="json")}
+
+
+def select_subscribers(notification_type: NotificationType) -> Select[UUID, UUID]:
+    """Select the clinic_id and id of each active member who has notification_type turned on."""
+    return (
+        select(Member.clinic_id, Member.id)
+        .join(NotificationPreferences)
+        .where(Member.active, getattr(NotificationPreferences, notification_type))
+    )
+
+
+async def notify_members(
+    db_session: AsyncSession, draft: NotificationDraft, *, admin_only: bool = False
+) -> None:
+    """Store draft for each subscriber except its actor, and push it after the commit.
+
+    The caller must hold the clinic's lock. It makes ids ascend in commit order, which phones rely
+    on when they fetch with after_id.
     """
-    values = {
-        "type": notification_type,
-        "actor_id": actor_id,
-        "entity_id": entity_id,
-        "parameters": to_jsonable_python(parameters),
-    }
+    values = draft.build_column_values()
     columns = Notification.__table__.c
     recipients = (
-        select(Member.clinic_id, Member.id)
+        select_subscribers(draft.type)
         .add_columns(*(literal(value, columns[name].type) for name, value in values.items()))
-        .join(NotificationPreferences)
-        .where(
-            Member.active,
-            Member.id.is_distinct_from(actor_id),
-            getattr(NotificationPreferences, notification_type),
-        )
+        .where(Member.id.is_distinct_from(draft.actor_id))
     )
-    if role is not None:
-        recipients = recipients.where(Member.role == role)
+    if admin_only:
+        recipients = recipients.where(Member.role == MemberRole.ADMIN)
     rows = await db_session.execute(
         insert(Notification)
         .from_select(["clinic_id", "member_id", *values], recipients)
+        .on_conflict_do_nothing()
         .returning(Notification.clinic_id, Notification.member_id, Notification.id)
     )
-    messages = [NotificationMessage(type=notification_type, **row) for row in rows.mappings()]
+    messages = [NotificationMessage(type=draft.type, **row) for row in rows.mappings()]
     if messages:
         dispatcher: PushDispatcher = db_session.info["push_dispatcher"]
         run_after_commit(db_session, partial(dispatcher.start_delivery, messages))
 
 
+def build_transaction_draft(actor_id: UUID, transaction: Transaction) -> NotificationDraft:
+    return NotificationDraft(
+        NotificationType.NEW_TRANSACTION,
+        TransactionParameters.model_validate(transaction),
+        actor_id=actor_id,
+        entity_id=transaction.id,
+    )
+
+
+def build_schedule_draft(
+    actor_id: UUID, change: ScheduleChange, appointment: Appointment
+) -> NotificationDraft:
+    parameters = ScheduleChangeParameters(
+        change=change,
+        kind=appointment.kind,
+        starts_at=appointment.starts_at,
+        ends_at=appointment.ends_at,
+    )
+    return NotificationDraft(
+        NotificationType.SCHEDULE_CHANGE, parameters, actor_id=actor_id, entity_id=appointment.id
+    )
+
+
+def classify_schedule_change(
+    action: Action, status: AppointmentStatus, changed_fields: Collection[str]
+) -> ScheduleChange:
+    if action is Action.CREATE:
+        return ScheduleChange.CREATED
+    if action is Action.DELETE:
+        return ScheduleChange.DELETED
+    if "status" in changed_fields and status is not AppointmentStatus.SCHEDULED:
+        return ScheduleChange(status)
+    return ScheduleChange.MOVED if "starts_at" in changed_fields else ScheduleChange.UPDATED
+
+
 async def notify_new_transaction(
     db_session: AsyncSession, actor: Member, transaction: Transaction
 ) -> None:
-    await notify_members(
-        db_session,
-        NotificationType.NEW_TRANSACTION,
-        {"type": transaction.type, "amount": transaction.amount, "currency": transaction.currency},
-        actor_id=actor.id,
-        entity_id=transaction.id,
-        role=MemberRole.ADMIN if transaction.admin_only else None,
-    )
+    draft = build_transaction_draft(actor.id, transaction)
+    await notify_members(db_session, draft, admin_only=transaction.admin_only)
 
 
 async def notify_schedule_change(
-    db_session: AsyncSession, actor: Member, action: Action, appointment: Appointment
+    db_session: AsyncSession,
+    actor: Member,
+    action: Action,
+    appointment: Appointment,
+    changed_fields: Collection[str] = (),
 ) -> None:
-    await notify_members(
-        db_session,
-        NotificationType.SCHEDULE_CHANGE,
-        {
-            "action": action,
-            "kind": appointment.kind,
-            "status": appointment.status,
-            "starts_at": appointment.starts_at,
-        },
-        actor_id=actor.id,
-        entity_id=appointment.id,
-    )
+    change = classify_schedule_change(action, appointment.status, changed_fields)
+    await notify_members(db_session, build_schedule_draft(actor.id, change, appointment))

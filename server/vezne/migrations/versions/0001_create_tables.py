@@ -380,6 +380,13 @@ def upgrade() -> None:
         ["clinic_id", "member_id", "id"],
         unique=False,
     )
+    op.create_index(
+        "notifications_unread_index",
+        "notifications",
+        ["clinic_id", "member_id", "id"],
+        unique=False,
+        postgresql_where="read_at IS NULL",
+    )
     op.create_table(
         "passkeys",
         sa.Column("clinic_id", sa.Uuid(), nullable=False),
