@@ -2,10 +2,14 @@ import type { DeviceServices } from '@/services/registry';
 
 import { browserDateTimePicker } from './browserDateTimePicker';
 import { browserSecureStore } from './browserSecureStore';
+import { browserAppSwitcher, browserBiometrics, browserPasskeys } from './browserSecurity';
 import './preview.css';
 
 export const browserServices: DeviceServices = {
   deviceName: 'Browser preview',
   secureStore: browserSecureStore,
   dateTimePicker: browserDateTimePicker,
+  passkeys: browserPasskeys,
+  biometrics: browserBiometrics,
+  appSwitcher: browserAppSwitcher,
 };

@@ -29,3 +29,8 @@ div:has(> input[role='switch']) > div:nth-child(2) {
 div:has(> input[role='switch']:checked) > div:nth-child(2) {
   left: 20px !important;
 }
+
+/* A browser mounts sheets outside the root view, where the app lock cannot hide them. */
+body:has([data-testid='lock-cover']) > :not(#root) {
+  display: none !important;
+}

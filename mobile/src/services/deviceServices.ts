@@ -1,6 +1,9 @@
 import * as Device from 'expo-device';
 
+import { deviceAppSwitcher } from './appSwitcher';
+import { deviceBiometrics } from './biometrics';
 import { deviceDateTimePicker } from './dateTimePicker';
+import { devicePasskeys } from './passkeys';
 import type { DeviceServices } from './registry';
 import { deviceSecureStore } from './secureStore';
 
@@ -9,4 +12,7 @@ export const deviceServices: DeviceServices = {
   deviceName: Device.modelName,
   secureStore: deviceSecureStore,
   dateTimePicker: deviceDateTimePicker,
+  passkeys: devicePasskeys,
+  biometrics: deviceBiometrics,
+  appSwitcher: deviceAppSwitcher,
 };

@@ -7,9 +7,13 @@ const KEY_PREFIX = 'member';
 
 export class StorageWriteError extends Error {}
 
+function getKeyName(storageId: string): string {
+  return `encryptionKey.${storageId}`;
+}
+
 async function loadEncryptionKey(storageId: string): Promise<AESEncryptionKey> {
   const { secureStore } = getServices();
-  const keyName = `encryptionKey.${storageId}`;
+  const keyName = getKeyName(storageId);
   // A failed read rejects here, so an existing key is never replaced.
   const storedKey = await secureStore.getItem(keyName);
   if (storedKey !== null) {
@@ -32,6 +36,13 @@ export class MemberStorage {
 
   static async open(storageId: string): Promise<MemberStorage> {
     return new MemberStorage(`${KEY_PREFIX}/${storageId}/`, await loadEncryptionKey(storageId));
+  }
+
+  /** Remove all of a member's values, and their encryption key. */
+  static async erase(storageId: string): Promise<void> {
+    const storage = await MemberStorage.open(storageId);
+    await AsyncStorage.multiRemove(await storage.listKeys(''));
+    await getServices().secureStore.removeItem(getKeyName(storageId));
   }
 
   /** List the storage ids of all members who have data on this phone. */

@@ -1,10 +1,16 @@
+import type { AppSwitcher } from './appSwitcher';
+import type { Biometrics } from './biometrics';
 import type { DateTimePicker } from './dateTimePicker';
+import type { Passkeys } from './passkeys';
 import type { SecureStore } from './secureStore';
 
 export interface DeviceServices {
   deviceName: string | null;
   secureStore: SecureStore;
   dateTimePicker: DateTimePicker;
+  passkeys: Passkeys;
+  biometrics: Biometrics;
+  appSwitcher: AppSwitcher;
 }
 
 export interface Services extends DeviceServices {

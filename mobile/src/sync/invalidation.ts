@@ -22,6 +22,8 @@ const AFFECTED_ROOTS = {
   profile: ['members', 'me'],
   clinic: ['me', 'transactions', 'appointments', 'reports'],
   export: [],
+  passkey: ['passkeys'],
+  auth_session: ['sessions'],
 } satisfies Record<string, QueryRoot[]>;
 
 export type ChangedEntity = keyof typeof AFFECTED_ROOTS;

@@ -14,19 +14,20 @@ import { hideToast } from '@/stores/toast';
 import { hasStoredMe, storeMe } from './meSync';
 import { isUnsent } from './mutation';
 import { mutationQueue } from './mutationQueue';
-import { SESSION_TASKS, type StopTask } from './sessionTasks';
+import { SESSION_TASKS, type SessionOrigin, type StopTask } from './sessionTasks';
 import { fetchSnapshot } from './snapshot';
 
 let activeStorage: MemberStorage | null = null;
 let stopTasks: StopTask[] = [];
+let lastClose = Promise.resolve();
 
-async function startSession(storage: MemberStorage): Promise<void> {
+async function startSession(storage: MemberStorage, origin: SessionOrigin): Promise<void> {
   await stopSessionTasks();
   await mutationQueue.open(storage);
   activeStorage = storage;
   useSessionStore.setState({ wasRevoked: false });
   for (const startTask of SESSION_TASKS) {
-    stopTasks.unshift(await startTask(storage));
+    stopTasks.unshift(await startTask(storage, origin));
   }
   stopTasks.unshift(useSessionStore.subscribe(({ wasRevoked }) => wasRevoked && endSession()));
   useSessionStore.setState({ isSignedIn: true });
@@ -40,13 +41,7 @@ export async function stopSessionTasks(): Promise<void> {
   await Promise.allSettled(tasks.map(async (stopTask) => stopTask()));
 }
 
-/** Wipe the member's cached data. Unsent mutations stay, encrypted, for their next sign-in. */
-export async function endSession(): Promise<void> {
-  const storage = activeStorage;
-  if (!storage) {
-    return;
-  }
-  activeStorage = null;
+async function closeSession(storage: MemberStorage): Promise<void> {
   await stopSessionTasks();
   await Promise.allSettled([
     removeCredentials(),
@@ -60,6 +55,22 @@ export async function endSession(): Promise<void> {
   queryClient.clear();
 }
 
+/** Wipe the member's cached data. Unsent mutations stay, encrypted, for their next sign-in. */
+export function endSession(): Promise<void> {
+  if (activeStorage) {
+    lastClose = closeSession(activeStorage);
+    activeStorage = null;
+  }
+  return lastClose;
+}
+
+/** End the session of a deleted account and erase its unsent data, which nobody can send. */
+export async function eraseMemberData(storageId: string): Promise<void> {
+  await endSession();
+  await MemberStorage.erase(storageId);
+  useSessionStore.setState({ wasRevoked: false });
+}
+
 /** Resume the stored session, if there is one, without using the network. */
 export async function restoreSession(): Promise<void> {
   if (useSessionStore.getState().isSignedIn) {
@@ -69,11 +80,11 @@ export async function restoreSession(): Promise<void> {
   if (credentials) {
     const storage = await MemberStorage.open(credentials.storageId);
     // The iOS keychain outlives an uninstall, but the rest of the session does not.
-    await ((await hasStoredMe(storage)) ? startSession(storage) : removeCredentials());
+    await ((await hasStoredMe(storage)) ? startSession(storage, 'restore') : removeCredentials());
   }
 }
 
-export async function signIn(tokens: TokenPair): Promise<void> {
+export async function signIn(tokens: TokenPair, origin: SessionOrigin = 'code'): Promise<void> {
   const headers = { Authorization: `Bearer ${tokens.access_token}` };
   const snapshot = await fetchSnapshot(() => getMe({ headers }));
   const storageId = `${snapshot.value.clinic.id}_${snapshot.value.member.id}`;
@@ -81,7 +92,7 @@ export async function signIn(tokens: TokenPair): Promise<void> {
   await storeMe(storage, snapshot);
   await saveCredentials({ storageId, tokens });
   queryClient.clear();
-  await startSession(storage);
+  await startSession(storage, origin);
 }
 
 export async function signOut(): Promise<void> {

@@ -5,10 +5,12 @@ import { startLiveEvents } from './liveEvents';
 import { startMeSync } from './meSync';
 import { startMutationWorker } from './mutationWorker';
 
+export type SessionOrigin = 'code' | 'passkey' | 'restore';
+
 export type StopTask = () => void | Promise<void>;
 
 /** Work that runs while a member is signed in. Starting it must not wait for the network. */
-type StartTask = (storage: MemberStorage) => StopTask | Promise<StopTask>;
+type StartTask = (storage: MemberStorage, origin: SessionOrigin) => StopTask | Promise<StopTask>;
 
 /** Started in this order, and stopped in reverse order when the session ends. */
 export const SESSION_TASKS: StartTask[] = [

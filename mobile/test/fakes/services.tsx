@@ -3,6 +3,8 @@ import { TextInput } from 'react-native';
 import type { DateTimeInputProps } from '@/services/dateTimePicker';
 import type { Services } from '@/services/registry';
 
+import { createFakeSecurityServices } from './security';
+
 /** Accepts a wall-clock time as text, such as "2027-01-22T10:00". */
 function FakeDateTimeInput({ onChange }: DateTimeInputProps) {
   return (
@@ -13,6 +15,7 @@ function FakeDateTimeInput({ onChange }: DateTimeInputProps) {
 export function createFakeServices(): Services {
   const secureValues = new Map<string, string>();
   return {
+    ...createFakeSecurityServices(),
     apiUrl: 'https://vezne.example',
     deviceName: 'Test phone',
     secureStore: {
