@@ -50,7 +50,10 @@ def create_role_engine(database_url: str, role: str, pool_size: int) -> AsyncEng
     # The role is set when the connection opens: SET LOCAL ROLE would end with each commit.
     return create_async_engine(
         build_driver_url(database_url),
-        connect_args={"server_settings": {"role": role, "jit": "off"}, "timeout": 10},
+        connect_args={
+            "server_settings": {"role": role, "application_name": role, "jit": "off"},
+            "timeout": 10,
+        },
         pool_size=pool_size,
         max_overflow=0,
         hide_parameters=True,

@@ -3,6 +3,7 @@
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import DBAPIError
 from starlette.exceptions import HTTPException
 
 from vezne.database import CONNECTION_ERRORS, is_connection_error
@@ -59,8 +60,15 @@ async def handle_exception(_request: Request, error: Exception) -> Response:
     )
 
 
+async def handle_database_error(request: Request, error: Exception) -> Response:
+    if not is_connection_error(error):
+        raise error
+    return await handle_exception(request, error)
+
+
 def register_error_handlers(app: FastAPI) -> None:
     # Starlette re-raises after the handler of Exception, so only unexpected errors are logged.
     expected_errors = (HTTPException, RequestValidationError, ReplayedRequestError)
     for error_class in (*expected_errors, *CONNECTION_ERRORS, Exception):
         app.add_exception_handler(error_class, handle_exception)
+    app.add_exception_handler(DBAPIError, handle_database_error)

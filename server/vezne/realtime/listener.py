@@ -34,7 +34,11 @@ async def run_listener(database_url: str, socket_server: SocketServer) -> None:
 async def forward_messages(database_url: str, socket_server: SocketServer) -> None:
     """Forward messages in commit order until the connection closes."""
     payloads: asyncio.Queue[str | None] = asyncio.Queue()
-    connection = await asyncpg.connect(database_url, timeout=HEARTBEAT_SECONDS)
+    connection = await asyncpg.connect(
+        database_url,
+        timeout=HEARTBEAT_SECONDS,
+        server_settings={"application_name": "vezne_listener"},
+    )
     try:
         connection.add_termination_listener(lambda _connection: payloads.put_nowait(None))
         await connection.add_listener(
