@@ -5,16 +5,15 @@ from sqlalchemy import Index, Text, select
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
 from vezne.base_model import ClinicRecord, build_foreign_key, get_current_time
+from vezne.patients.search import build_patient_search_text
 from vezne.photos.models import PhotoOwnerType, select_photo_count
-from vezne.search import build_search_text
 
 
 class Patient(ClinicRecord):
     __tablename__ = "patients"
     __table_args__ = (
         build_foreign_key("created_by", "members"),
-        Index(None, "clinic_id", "full_name", "id"),
-        Index(None, "clinic_id", "search_text", "id"),
+        Index(None, "clinic_id", "full_name", "id", postgresql_include=["search_text"]),
         Index(None, "clinic_id", "last_active_at", "id"),
     )
 
@@ -38,7 +37,7 @@ class Patient(ClinicRecord):
 
     def update_search_text(self) -> None:
         """Call after setting full_name or phone."""
-        self.search_text = build_search_text(self.full_name, self.phone)
+        self.search_text = build_patient_search_text(self.full_name, self.phone)
 
 
 class PatientLinkedRecord(ClinicRecord):

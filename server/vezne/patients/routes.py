@@ -1,15 +1,39 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from vezne.auth.dependencies import Reader, UnrestrictedWriter, Writer
-from vezne.patients import service
+from vezne.pagination import Page
+from vezne.patients import queries, service
 from vezne.patients.models import Patient
-from vezne.patients.schemas import PatientCreate, PatientPatch, PatientRead
+from vezne.patients.schemas import (
+    PatientChanges,
+    PatientCreate,
+    PatientFilters,
+    PatientPatch,
+    PatientRead,
+    Revision,
+)
 from vezne.records import get_record
 from vezne.resources import AppResources, DbSession
 
 router = APIRouter(prefix="/patients", tags=["patients"])
+
+
+@router.get("")
+async def list_patients(
+    db_session: DbSession, _actor: Reader, filters: Annotated[PatientFilters, Query()]
+) -> Page[PatientRead]:
+    return await queries.list_patients(db_session, filters)
+
+
+@router.get("/changes")
+async def get_patient_changes(
+    db_session: DbSession, _actor: Reader, since_revision: Revision | None = None
+) -> PatientChanges:
+    """Return the number of patients, and those changed or deleted after since_revision."""
+    return await queries.get_patient_changes(db_session, since_revision)
 
 
 @router.post("", status_code=201, response_model=PatientRead)
