@@ -34,6 +34,7 @@ HEADER = f"""/**
  * The names are from Unicode CLDR {get_cldr_version()}, as shipped with Babel.
  * Copyright © Unicode, Inc., under the Unicode License v3: https://www.unicode.org/license.txt
  */
+// prettier-ignore
 export const COUNTRY_NAMES: Record<string, {{ en: string; tr: string }}> = {{
 """
 

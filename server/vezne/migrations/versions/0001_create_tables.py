@@ -445,17 +445,12 @@ def upgrade() -> None:
         "patients",
         ["clinic_id", "full_name", "id"],
         unique=False,
+        postgresql_include=["search_text"],
     )
     op.create_index(
         op.f("patients_clinic_id_last_active_at_id_index"),
         "patients",
         ["clinic_id", "last_active_at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("patients_clinic_id_search_text_id_index"),
-        "patients",
-        ["clinic_id", "search_text", "id"],
         unique=False,
     )
     op.create_table(

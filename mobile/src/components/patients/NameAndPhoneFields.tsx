@@ -1,0 +1,70 @@
+import Phone from 'lucide-react-native/icons/phone';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_LENGTHS } from '@/api/generated/limits';
+import { FormTextField } from '@/components/ui/TextField';
+import { useMe } from '@/hooks/useMe';
+import { buildTextRules } from '@/i18n/validationRules';
+import { formatPhone, isInternationalPhone, normalizePhone } from '@/utils/phone';
+
+import { getPhoneCountry, type PatientValues } from './patientValues';
+
+const LIMITS = MAX_LENGTHS.PatientCreate;
+
+export interface NameAndPhoneFieldsProps {
+  form: UseFormReturn<PatientValues>;
+  autoFocus: boolean;
+}
+
+/** Autofill is off, because it would offer the member's own details. */
+export function NameAndPhoneFields({ form, autoFocus }: NameAndPhoneFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { clinic } = useMe();
+  const [phone, country] = useWatch({ control: form.control, name: ['phone', 'country'] });
+  const normalizedPhone = normalizePhone(phone, getPhoneCountry(country, clinic.time_zone));
+
+  function getPhoneHint(): string | undefined {
+    if (!isInternationalPhone(normalizedPhone)) {
+      return t('patients.form.phoneHint');
+    }
+    const formattedPhone = formatPhone(normalizedPhone);
+    return formattedPhone === phone
+      ? undefined
+      : t('patients.form.phonePreview', { phone: formattedPhone });
+  }
+
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="full_name"
+        rules={buildTextRules({
+          maxLength: LIMITS.full_name,
+          requiredMessage: t('patients.form.nameRequired'),
+        })}
+        label={t('patients.fields.full_name')}
+        icon={UserRound}
+        autoFocus={autoFocus}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('phone')}
+      />
+      <FormTextField
+        control={form.control}
+        name="phone"
+        rules={buildTextRules({ maxLength: LIMITS.phone })}
+        label={t('patients.fields.phone')}
+        hint={getPhoneHint()}
+        icon={Phone}
+        inputMode="tel"
+        autoComplete="off"
+      />
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { getPatient } from '@/api/generated/api';
+import type { PatientRead } from '@/api/generated/api.schemas';
+import type { Overlaid } from '@/sync/overlay';
+import { patientIndexOptions } from '@/sync/patientIndex';
+import type { Snapshot } from '@/sync/snapshot';
+import type { IndexedPatient } from '@/utils/patientIndexRows';
+
+import { useOverlay } from './useMutationQueue';
+import { type RecordResult, useRecord } from './useRecord';
+
+export type Patient = Overlaid<IndexedPatient>;
+
+export function usePatient(patientId: string): RecordResult<IndexedPatient> {
+  const result: RecordResult<IndexedPatient> = useRecord('patient', patientId, getPatient);
+  const fetchedRows = useOverlay('patient', result.query.data as Snapshot<PatientRead[]>);
+  // A newer index row without its notes must not hide the notes that the card already has.
+  if (result.record?.areNotesOmitted && result.query.data) {
+    return { ...result, record: fetchedRows.find(({ id }) => id === patientId) };
+  }
+  return result;
+}
+
+/** The clinic's number of patients, queued ones included. Undefined until the index has loaded. */
+export function usePatientCount(): number | undefined {
+  const index = useQuery(patientIndexOptions).data;
+  const rows = useOverlay('patient', index);
+  return index && index.patientCount + rows.length - index.value.length;
+}

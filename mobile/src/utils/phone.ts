@@ -1,0 +1,33 @@
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+
+import { foldText } from './search';
+
+/** Whether phone is in E.164 form, such as "+905320000001". */
+export function isInternationalPhone(phone: string): boolean {
+  return /^\+\d+$/.test(phone);
+}
+
+/**
+ * Return text in E.164 form if it is exactly one valid number, and otherwise as typed. A number
+ * without a calling code is read as one of defaultCountry.
+ */
+export function normalizePhone(text: string, defaultCountry: string | null): string {
+  const number = parsePhoneNumberFromString(foldText(text).trim().replace(/^00/, '+'), {
+    defaultCountry:
+      defaultCountry !== null && isSupportedCountry(defaultCountry) ? defaultCountry : undefined,
+    extract: false,
+  });
+  return number?.isValid() && !number.ext ? number.number : text.trim();
+}
+
+/** Group the digits of an E.164 number. Any other number is shown as it was typed. */
+export function formatPhone(phone: string): string {
+  const number = isInternationalPhone(phone) ? parsePhoneNumberFromString(phone) : undefined;
+  return number?.formatInternational() ?? phone;
+}
+
+/** Return the first number in phone, as a tel: or sms: URL needs it, or null if there is none. */
+export function getDialString(phone: string): string | null {
+  const match = /\+?[\s(]*\d[\d\s().-]*/.exec(foldText(phone));
+  return match && match[0].replace(/[^\d+]/g, '');
+}
