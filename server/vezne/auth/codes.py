@@ -78,10 +78,22 @@ async def send_code(resources: Resources, email: str, locale: Locale, client_ip:
     try:
         await resources.mailer.send(build_code_mail(email, locale, code))
     except UnavailableError:
-        # An undelivered code must neither replace a delivered one nor count against the limits.
-        async with resources.database.begin_routing() as db_session:
-            await db_session.delete(sign_in_code)
+        await delete_undelivered_code(resources, sign_in_code)
         raise
+
+
+async def delete_undelivered_code(resources: Resources, sign_in_code: SignInCode) -> None:
+    """Keep sign_in_code from replacing a delivered code and from counting as a request.
+
+    A code with failed attempts stays, or an SMTP outage would allow unlimited attempts.
+    """
+    async with resources.database.begin_routing() as db_session:
+        await acquire_advisory_lock(db_session, sign_in_code.email_hash)
+        await db_session.execute(
+            delete(SignInCode).where(
+                SignInCode.id == sign_in_code.id, SignInCode.failure_count == 0
+            )
+        )
 
 
 async def find_current_code(db_session: AsyncSession, email_hash: str) -> SignInCode | None:

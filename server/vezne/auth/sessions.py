@@ -1,6 +1,6 @@
 """Starts, checks, refreshes and ends auth sessions."""
 
-from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy import ColumnElement, bindparam, delete, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
@@ -8,7 +8,6 @@ from vezne.auth.models import AuthSession
 from vezne.auth.schemas import TokenPair
 from vezne.auth.tokens import AccessClaims, RefreshClaims, decode_token, issue_tokens
 from vezne.base_model import get_current_time
-from vezne.clinics.models import Clinic
 from vezne.database import set_claims
 from vezne.errors import UnauthorizedError
 from vezne.members.models import Member, MemberRole
@@ -17,7 +16,7 @@ from vezne.realtime.service import publish_messages
 from vezne.records import get_record, insert_record
 from vezne.resources import Resources
 
-# Built once, because every authenticated request runs one of the two.
+# Built once, because they run on every authenticated request.
 SELECT_MEMBER = (
     select(Member)
     .join(Member.clinic)
@@ -25,7 +24,7 @@ SELECT_MEMBER = (
     .options(contains_eager(Member.clinic))
     .where(AuthSession.id == bindparam("auth_session_id"), Member.active)
 )
-SELECT_MEMBER_AND_LOCK_CLINIC = SELECT_MEMBER.with_for_update(of=Clinic, key_share=True)
+LOCK_CLINIC = text("SELECT FROM clinics WHERE id = :clinic_id FOR NO KEY UPDATE")
 
 
 async def authenticate_member(
@@ -33,8 +32,10 @@ async def authenticate_member(
 ) -> Member:
     """Set db_session's claims and return the session's member, with `clinic` loaded."""
     await set_claims(db_session, claims.clinic_id, is_admin=claims.role is MemberRole.ADMIN)
-    query = SELECT_MEMBER_AND_LOCK_CLINIC if lock_clinic else SELECT_MEMBER
-    member = await db_session.scalar(query, {"auth_session_id": claims.auth_session_id})
+    if lock_clinic:
+        # A separate statement: one that waited for the lock would read the member as it was before.
+        await db_session.execute(LOCK_CLINIC, {"clinic_id": claims.clinic_id})
+    member = await db_session.scalar(SELECT_MEMBER, {"auth_session_id": claims.auth_session_id})
     if member is None or member.role is not claims.role:
         raise UnauthorizedError("The session has ended.")
     return member

@@ -23,6 +23,8 @@ def build_code_mail(recipient: str, locale: Locale, code: str) -> Mail:
 
 
 def build_invitation_mail(recipient: str, locale: Locale, clinic_name: str) -> Mail:
+    # With line breaks, a name could pass for a paragraph of the template.
+    clinic_name = " ".join(clinic_name.split())
     if locale is Locale.TR:
         subject = "Vezne'de bir klinik ekibine eklendiniz"
         body = (

@@ -54,9 +54,11 @@ async def reorder_shortcuts(
     new_order = sorted(old_order, key=lambda item: positions.get(item.id, len(shortcut_ids)))
     if new_order == old_order:
         return
-    moved = max(old_order, key=lambda item: abs(new_order.index(item) - old_order.index(item)))
+    new_indexes = {shortcut: index for index, shortcut in enumerate(new_order)}
+    distances = [abs(new_indexes[shortcut] - index) for index, shortcut in enumerate(old_order)]
+    moved = old_order[distances.index(max(distances))]
     await record_activity(db_session, actor, Action.UPDATE, moved, {"sort": moved.sort})
-    for index, shortcut in enumerate(new_order):
+    for shortcut, index in new_indexes.items():
         shortcut.sort = index
 
 
