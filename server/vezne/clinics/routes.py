@@ -1,10 +1,12 @@
 from fastapi import APIRouter
 
-from vezne.auth.dependencies import AdminWriter
+from vezne.auth.dependencies import AdminWriter, Reader
 from vezne.auth.schemas import TokenPair
 from vezne.clinics import service
 from vezne.clinics.models import Clinic
-from vezne.clinics.schemas import ClinicPatch, ClinicRead, ClinicRegistration
+from vezne.clinics.schemas import ClinicPatch, ClinicRead, ClinicRegistration, TimeZoneCatalog
+from vezne.clinics.time_zones import build_time_zone_catalog
+from vezne.members.models import Locale
 from vezne.resources import AppResources, DbSession
 
 router = APIRouter(tags=["clinics"])
@@ -18,3 +20,8 @@ async def register_clinic(resources: AppResources, body: ClinicRegistration) -> 
 @router.patch("/clinic", response_model=ClinicRead)
 async def update_clinic(db_session: DbSession, actor: AdminWriter, patch: ClinicPatch) -> Clinic:
     return await service.update_clinic(db_session, actor, patch)
+
+
+@router.get("/time-zones")
+async def get_time_zone_catalog(_actor: Reader, locale: Locale = Locale.EN) -> TimeZoneCatalog:
+    return build_time_zone_catalog(locale)

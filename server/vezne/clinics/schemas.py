@@ -61,3 +61,13 @@ class ClinicRead(ResponseSchema):
     status: ClinicStatus
     trial_ends_at: datetime
     created_at: datetime
+
+
+class TimeZoneRead(ResponseSchema):
+    id: str
+    city: str
+    country: str
+
+
+class TimeZoneCatalog(ResponseSchema):
+    time_zones: list[TimeZoneRead]

@@ -1,7 +1,9 @@
 from datetime import timedelta
 from uuid import UUID
 
+from asyncpg import InvalidParameterValueError
 from sqlalchemy import Date, cast, func, select, update
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vezne.activity.models import Action
@@ -10,7 +12,7 @@ from vezne.auth.codes import consume_code
 from vezne.auth.schemas import TokenPair
 from vezne.auth.sessions import start_session
 from vezne.base_model import get_current_time
-from vezne.clinics.models import Clinic
+from vezne.clinics.models import Clinic, ClinicStatus
 from vezne.clinics.schemas import ClinicPatch, ClinicRead, ClinicRegistration
 from vezne.errors import ConflictError, InvalidInputError, NotFoundError
 from vezne.members.models import Member, MemberRole
@@ -72,7 +74,9 @@ async def get_registered_admin(db_session: AsyncSession, body: ClinicRegistratio
 
 async def update_clinic(db_session: AsyncSession, actor: Member, patch: ClinicPatch) -> Clinic:
     clinic = actor.clinic
-    require_no_conflict(clinic, patch, ClinicRead)
+    require_no_conflict(
+        clinic, patch, ClinicRead, field_group=("default_currency", "enabled_currencies")
+    )
     previous_values = apply_changes(clinic, get_changes(patch))
     if clinic.default_currency not in clinic.enabled_currencies:
         raise InvalidInputError(
@@ -87,7 +91,15 @@ async def update_clinic(db_session: AsyncSession, actor: Member, patch: ClinicPa
 
 async def recompute_local_dates(db_session: AsyncSession, time_zone: str) -> None:
     # The session setting is used because AT TIME ZONE reads "CET" as an offset without DST.
-    await db_session.execute(select(func.set_config("TimeZone", time_zone, True)))
+    try:
+        await db_session.execute(select(func.set_config("TimeZone", time_zone, True)))
+    except DBAPIError as error:
+        # PostgreSQL has its own time zone database, which may be older than Python's.
+        if isinstance(error.driver_exception, InvalidParameterValueError):
+            raise InvalidInputError(
+                f"PostgreSQL does not know time_zone {time_zone}.", field="time_zone"
+            ) from error
+        raise
     local_date = cast(Transaction.occurred_at, Date)
     await db_session.execute(
         update(Transaction)
@@ -95,3 +107,19 @@ async def recompute_local_dates(db_session: AsyncSession, time_zone: str) -> Non
         .values(local_date=local_date),
         execution_options={"synchronize_session": False},
     )
+
+
+async def activate_clinic(db_session: AsyncSession, clinic: Clinic) -> None:
+    if clinic.status is not ClinicStatus.ACTIVE:
+        previous_values = {"status": clinic.status}
+        clinic.stored_status = ClinicStatus.ACTIVE
+        await record_activity(db_session, None, Action.UPDATE, clinic, previous_values)
+
+
+async def extend_trial(db_session: AsyncSession, clinic: Clinic, duration: timedelta) -> None:
+    """Add duration to the trial's end, or to the current time if the trial has ended."""
+    if clinic.status is ClinicStatus.ACTIVE:
+        raise InvalidInputError(f"Clinic {clinic.id} is active and has no trial to extend.")
+    trial_ends_at = max(clinic.trial_ends_at, get_current_time()) + duration
+    previous_values = apply_changes(clinic, {"trial_ends_at": trial_ends_at})
+    await record_activity(db_session, None, Action.UPDATE, clinic, previous_values)

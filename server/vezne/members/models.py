@@ -38,6 +38,7 @@ class Member(ClinicRecord):
     locale: Mapped[Locale]
     theme: Mapped[ThemePreference] = mapped_column(default=ThemePreference.SYSTEM)
     has_signed_in: Mapped[bool] = mapped_column(default=False)
+    invitation_failed: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     clinic: Mapped[Clinic] = relationship(lazy="raise_on_sql")

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from vezne.auth.dependencies import AdminWriter, Reader, UnrestrictedWriter
-from vezne.members import service
+from vezne.members import invitations, service
 from vezne.members.models import Member
 from vezne.members.schemas import MemberCreate, MemberPatch, MemberRead, MeRead, ProfilePatch
 from vezne.pagination import Page, PageParams
@@ -37,7 +37,16 @@ async def list_members(
 async def invite_member(
     resources: AppResources, db_session: DbSession, actor: AdminWriter, body: MemberCreate
 ) -> Member:
-    return await service.invite_member(db_session, resources.mailer, actor, body)
+    """The mail is sent after the commit. `GET /members` then reports `invitation_failed`."""
+    return await service.invite_member(db_session, resources, actor, body)
+
+
+@router.post("/members/{member_id}/invitation", status_code=204)
+async def retry_invitation(
+    resources: AppResources, db_session: DbSession, _actor: AdminWriter, member_id: UUID
+) -> None:
+    """Has no effect unless `invitation_failed` is set. Another failure sets it again."""
+    await invitations.retry_invitation(db_session, resources, member_id)
 
 
 @router.patch("/members/{member_id}", response_model=MemberRead)

@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from pydantic import Field
+
 from vezne.base_schema import Email, Name, RequestSchema, ResponseSchema
 from vezne.clinics.schemas import ClinicRead
 from vezne.members.models import Locale, MemberRole, ThemePreference
@@ -29,6 +31,11 @@ class MemberRead(ResponseSchema):
     role: MemberRole
     active: bool
     has_signed_in: bool
+    invitation_failed: bool = Field(
+        default=False,
+        exclude_if=lambda has_failed: not has_failed,
+        description="Present if SMTP delivery of the invitation failed.",
+    )
 
 
 class ProfileFields(RequestSchema):

@@ -1,4 +1,3 @@
-from contextlib import suppress
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -11,16 +10,15 @@ from vezne.auth.models import AuthSession
 from vezne.auth.permissions import require_admin, require_writable_clinic
 from vezne.auth.sessions import end_sessions
 from vezne.base_schema import Instant
-from vezne.database import run_after_commit
-from vezne.errors import ConflictError, ErrorCode, NotFoundError, UnavailableError
-from vezne.mail.mailer import Mailer
-from vezne.mail.templates import build_invitation_mail
+from vezne.errors import ConflictError, ErrorCode, NotFoundError
+from vezne.members.invitations import send_invitation_after_commit
 from vezne.members.models import Member, MemberRole
 from vezne.members.schemas import MemberCreate, MemberPatch, MemberRead, ProfilePatch, ProfileRead
 from vezne.notifications.models import NotificationPreferences
 from vezne.pagination import Keyset, Page, PageParams, fetch_page
 from vezne.patches import apply_changes, get_changes, require_no_conflict
 from vezne.records import find_record, get_record, insert_record
+from vezne.resources import Resources
 
 OLDEST_FIRST = Keyset((Member.created_at, Member.id), TypeAdapter(tuple[Instant, UUID]))
 
@@ -42,7 +40,7 @@ async def insert_member(db_session: AsyncSession, member: Member) -> None:
 
 
 async def invite_member(
-    db_session: AsyncSession, mailer: Mailer, actor: Member, body: MemberCreate
+    db_session: AsyncSession, resources: Resources, actor: Member, body: MemberCreate
 ) -> Member:
     if await find_record(db_session, Member, body.id):
         raise ConflictError(f"Member {body.id} already exists.")
@@ -60,14 +58,7 @@ async def invite_member(
     )
     await insert_member(db_session, member)
     await record_activity(db_session, actor, Action.CREATE, member)
-    invitation = build_invitation_mail(body.email, member.locale, actor.clinic.name)
-
-    async def send_invitation() -> None:
-        # The member is stored and can sign in without this mail; the mailer logs a failure.
-        with suppress(UnavailableError):
-            await mailer.send(invitation)
-
-    run_after_commit(db_session, send_invitation)
+    send_invitation_after_commit(db_session, resources, member, body.email)
     return member
 
 
