@@ -93,6 +93,7 @@ def upgrade() -> None:
             "theme", sa.Enum("system", "light", "dark", name="themepreference"), nullable=False
         ),
         sa.Column("has_signed_in", sa.Boolean(), nullable=False),
+        sa.Column("invitation_failed", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["clinic_id"], ["clinics.id"], name=op.f("members_clinic_id_fkey"), ondelete="CASCADE"
