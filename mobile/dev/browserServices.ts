@@ -1,6 +1,7 @@
 import type { DeviceServices } from '@/services/registry';
 
 import { browserDateTimePicker } from './browserDateTimePicker';
+import { browserPhotoStore } from './browserPhotoStore';
 import { browserSecureStore } from './browserSecureStore';
 import { browserAppSwitcher, browserBiometrics, browserPasskeys } from './browserSecurity';
 import './preview.css';
@@ -9,6 +10,7 @@ export const browserServices: DeviceServices = {
   deviceName: 'Browser preview',
   secureStore: browserSecureStore,
   dateTimePicker: browserDateTimePicker,
+  photoStore: browserPhotoStore,
   passkeys: browserPasskeys,
   biometrics: browserBiometrics,
   appSwitcher: browserAppSwitcher,

@@ -34,3 +34,8 @@ div:has(> input[role='switch']:checked) > div:nth-child(2) {
 body:has([data-testid='lock-cover']) > :not(#root) {
   display: none !important;
 }
+
+/* A browser resets touch-action inside a scroll view, which would cancel horizontal pan gestures. */
+[style*='touch-action: pan-y'] * {
+  touch-action: pan-y;
+}

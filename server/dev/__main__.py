@@ -6,8 +6,10 @@ from typing import Annotated
 
 import typer
 import uvicorn
-from fastapi import FastAPI
+from fastapi import FastAPI, Request
 from fastapi.middleware.cors import CORSMiddleware
+from pydantic import AnyHttpUrl
+from starlette.types import ASGIApp, Receive, Scope, Send
 
 from dev.database import get_database_url, prepare_database
 from dev.demo.clinic import DEMO_MEMBERS, seed_demo_clinic
@@ -20,12 +22,26 @@ from vezne.settings import Settings
 DATA_DIRECTORY = Path(__file__).parent.parent / ".dev-data"
 
 
+class RequestHostMiddleware:
+    """Sets public_url from each request, so that signed URLs also work on a phone in the LAN."""
+
+    def __init__(self, app: ASGIApp, settings: Settings) -> None:
+        self.app = app
+        self.settings = settings
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] == "http":
+            self.settings.public_url = AnyHttpUrl(str(Request(scope).base_url))
+        await self.app(scope, receive, send)
+
+
 def create_dev_app(settings: Settings) -> FastAPI:
     mailer = ConsoleMailer()
     app = create_app(settings, mailer, SocketPushGateway(settings.database_url))
     app.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
     )
+    app.add_middleware(RequestHostMiddleware, settings)
     # End-to-end tests read sign-in codes here.
     app.add_api_route("/dev/mails", mailer.list_mails, include_in_schema=False)
     return app

@@ -4,6 +4,7 @@ import { deviceAppSwitcher } from './appSwitcher';
 import { deviceBiometrics } from './biometrics';
 import { deviceDateTimePicker } from './dateTimePicker';
 import { devicePasskeys } from './passkeys';
+import { devicePhotoStore } from './photoStore';
 import type { DeviceServices } from './registry';
 import { deviceSecureStore } from './secureStore';
 
@@ -12,6 +13,7 @@ export const deviceServices: DeviceServices = {
   deviceName: Device.modelName,
   secureStore: deviceSecureStore,
   dateTimePicker: deviceDateTimePicker,
+  photoStore: devicePhotoStore,
   passkeys: devicePasskeys,
   biometrics: deviceBiometrics,
   appSwitcher: deviceAppSwitcher,

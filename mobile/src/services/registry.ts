@@ -2,12 +2,14 @@ import type { AppSwitcher } from './appSwitcher';
 import type { Biometrics } from './biometrics';
 import type { DateTimePicker } from './dateTimePicker';
 import type { Passkeys } from './passkeys';
+import type { PhotoStore } from './photoStore';
 import type { SecureStore } from './secureStore';
 
 export interface DeviceServices {
   deviceName: string | null;
   secureStore: SecureStore;
   dateTimePicker: DateTimePicker;
+  photoStore: PhotoStore;
   passkeys: Passkeys;
   biometrics: Biometrics;
   appSwitcher: AppSwitcher;

@@ -64,6 +64,8 @@ class Collection<Row extends { id: string | number }> {
 class InMemoryServer {
   me = buildMe();
   requests: FakeRequest[] = [];
+  /** The routes of the writes that took effect, replays excluded. */
+  appliedWrites: string[] = [];
   private collections = new Map<string, unknown>();
   private handlers = new Map<string, Handler>();
   private idempotencyKeys = new Set<unknown>();
@@ -99,6 +101,7 @@ class InMemoryServer {
   reset() {
     this.me = buildMe();
     this.requests = [];
+    this.appliedWrites = [];
     this.collections.clear();
     this.handlers.clear();
     this.idempotencyKeys.clear();
@@ -140,7 +143,8 @@ class InMemoryServer {
       request.path === '/me'
         ? this.handleMe(request)
         : this.getCollection(name).handleRequest(request, id);
-    if (response && response.status < 400) {
+    if (response && response.status < 400 && request.method !== 'GET') {
+      this.appliedWrites.push(`${request.method} ${request.path}`);
       this.idempotencyKeys.add(idempotencyKey);
     }
     return response;

@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 import type { DateTimeInputProps } from '@/services/dateTimePicker';
 import type { Services } from '@/services/registry';
 
+import { createFakePhotoStore } from './photoStore';
 import { createFakeSecurityServices } from './security';
 
 /** Accepts a wall-clock time as text, such as "2027-01-22T10:00". */
@@ -23,6 +24,7 @@ export function createFakeServices(): Services {
       setItem: async (key, value) => void secureValues.set(key, value),
       removeItem: async (key) => void secureValues.delete(key),
     },
+    photoStore: createFakePhotoStore(),
     dateTimePicker: { presentation: 'inline', Input: FakeDateTimeInput },
   };
 }

@@ -30,7 +30,7 @@ export function TabHeader({ title, overline, actions }: TabHeaderProps): ReactNo
             {overline}
           </Text>
         )}
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
       </YStack>

@@ -31,6 +31,11 @@ const SUBJECTS = {
     accent: 'M51 62l15-15 13 9 22-19',
     muted: 'M53 84v-6M67 84V68M81 84V74',
   },
+  photo: {
+    outline: 'M44 26h66a7 7 0 0 1 7 7v54a7 7 0 0 1-7 7H44a7 7 0 0 1-7-7V33a7 7 0 0 1 7-7z',
+    accent: 'M49 80l18-22 13 14 8-8 8 9',
+    muted: 'M98 42a3 3 0 1 0 .1 0',
+  },
   list: {
     outline: 'M52 16h50a7 7 0 0 1 7 7v72a7 7 0 0 1-7 7H52a7 7 0 0 1-7-7V23a7 7 0 0 1 7-7z',
     accent: 'M58 36h1M58 54h1M58 72h1',

@@ -8,7 +8,7 @@ export interface SectionProps {
   title: string;
   action?: { label: string; onPress: () => void; disabled?: boolean };
   trailing?: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function Section({ title, action, trailing, children }: SectionProps): ReactNode {
