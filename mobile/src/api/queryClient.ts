@@ -15,7 +15,6 @@ export type QueryRoot =
   | 'notificationPreferences'
   | 'notifications'
   | 'passkeys'
-  | 'patientIndex'
   | 'patients'
   | 'photos'
   | 'photoUrls'

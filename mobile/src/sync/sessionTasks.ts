@@ -4,6 +4,7 @@ import { startCachePersistence } from './cachePersistence';
 import { startLiveEvents } from './liveEvents';
 import { startMeSync } from './meSync';
 import { startMutationWorker } from './mutationWorker';
+import { startPatientIndex } from './patientIndex';
 import { startScheduleSync } from './schedule';
 
 export type SessionOrigin = 'code' | 'passkey' | 'restore';
@@ -17,6 +18,7 @@ type StartTask = (storage: MemberStorage, origin: SessionOrigin) => StopTask | P
 export const SESSION_TASKS: StartTask[] = [
   startCachePersistence,
   startMeSync,
+  startPatientIndex,
   startScheduleSync,
   startMutationWorker,
   startLiveEvents,

@@ -4,6 +4,7 @@ import type {
   ErrorCode,
   ErrorResponse,
   MemberRead,
+  PatientChanges,
   ShortcutRead,
   TransactionRead,
 } from '@/api/generated/api.schemas';
@@ -137,6 +138,16 @@ class InMemoryServer {
     const idempotencyKey = request.headers['Idempotency-Key'];
     if (idempotencyKey && this.idempotencyKeys.has(idempotencyKey)) {
       return { status: 204 };
+    }
+    if (request.path === '/patients/changes') {
+      const patientCount = this.getCollection('patients').rows.length;
+      const changes: PatientChanges = {
+        revision: 0,
+        patient_count: patientCount,
+        changed_patients: null,
+        deleted_ids: [],
+      };
+      return { status: 200, data: changes };
     }
     const [, name, id] = request.path.split('/');
     const response =

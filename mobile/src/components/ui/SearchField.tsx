@@ -14,6 +14,7 @@ export interface SearchFieldProps {
   placeholder: string;
   value: string;
   onChange: (value: string) => void;
+  autoCapitalize?: 'none' | 'words';
   backgroundColor?: 'card' | 'surfaceInset';
 }
 
@@ -21,6 +22,7 @@ export function SearchField({
   placeholder,
   value,
   onChange,
+  autoCapitalize = 'none',
   backgroundColor = 'card',
 }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -40,7 +42,7 @@ export function SearchField({
         value={value}
         onChangeText={onChange}
         maxLength={MAX_QUERY_LENGTH}
-        autoCapitalize="none"
+        autoCapitalize={autoCapitalize}
         autoCorrect={false}
         enterKeyHint="search"
       />
