@@ -52,7 +52,7 @@ async def update_appointment(
     if previous_values := apply_changes(appointment, changes):
         validate_duration(appointment)
         await record_activity(db_session, actor, Action.UPDATE, appointment, previous_values)
-        await notify_schedule_change(db_session, actor, Action.UPDATE, appointment)
+        await notify_schedule_change(db_session, actor, Action.UPDATE, appointment, previous_values)
         await db_session.refresh(appointment)
     return appointment
 
