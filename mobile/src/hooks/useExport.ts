@@ -16,5 +16,5 @@ async function openExport(body: ExportCreate): Promise<void> {
 
 /** Request an export and open its signed URL in the phone's browser, which downloads the file. */
 export function useExport(): UseMutationResult<void, Error, ExportCreate> {
-  return useMutation({ mutationFn: openExport, onError: showErrorToast });
+  return useMutation({ mutationFn: openExport, onError: (error) => showErrorToast(error) });
 }

@@ -5,6 +5,7 @@ from pydantic import BaseModel, Field
 
 from vezne.activity.models import Action, Entity
 from vezne.appointments.models import AppointmentKind, AppointmentStatus
+from vezne.appointments.schemas import ReminderMinutes
 from vezne.base_schema import ResponseSchema
 from vezne.members.models import MemberRole
 from vezne.money import Currency, PaymentMethod, TransactionType
@@ -31,7 +32,7 @@ class LoggedValues(BaseModel):
     status: AppointmentStatus = OMITTED
     starts_at: datetime = OMITTED
     ends_at: datetime = OMITTED
-    reminder_minutes: int = OMITTED
+    reminder_minutes: ReminderMinutes = OMITTED
     label: str = OMITTED
     active: bool = OMITTED
     role: MemberRole = OMITTED

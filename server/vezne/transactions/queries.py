@@ -1,6 +1,8 @@
 """The filtered, paginated list of transactions."""
 
+import re
 from datetime import timedelta
+from decimal import Decimal
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -9,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from vezne.base_schema import Instant
 from vezne.clinics.models import Clinic
+from vezne.money import AMOUNT_PATTERN
 from vezne.pagination import Keyset, Page, fetch_page
 from vezne.patients.models import Patient
 from vezne.search import split_search_terms
@@ -18,6 +21,8 @@ from vezne.transactions.schemas import TransactionFilters, TransactionRead
 NEWEST_FIRST = Keyset(
     (Transaction.occurred_at, Transaction.id), TypeAdapter(tuple[Instant, UUID]), descending=True
 )
+
+GROUP_SEPARATORS = re.compile(r"[.,](?=[0-9]{3})")
 
 EQUALITY_FILTERS = {
     "type",
@@ -30,12 +35,20 @@ EQUALITY_FILTERS = {
 }
 
 
+def parse_amount_term(term: str) -> Decimal | None:
+    """Read a search term as an amount in either language: "1500", "1,500.50" or "1.500,50"."""
+    decimal = GROUP_SEPARATORS.sub("", term).replace(",", ".")
+    return Decimal(decimal) if re.fullmatch(AMOUNT_PATTERN, decimal) else None
+
+
 def build_search_condition(term: str) -> ColumnElement[bool]:
+    has_text = Transaction.search_text.contains(term, autoescape=True)
+    amount = parse_amount_term(term)
+    if amount is not None:
+        # Patients are not searched for a number, because their search_text has phone numbers.
+        return or_(has_text, Transaction.amount == amount)
     patient_ids = select(Patient.id).where(Patient.search_text.contains(term, autoescape=True))
-    return or_(
-        Transaction.search_text.contains(term, autoescape=True),
-        Transaction.patient_id.in_(patient_ids),
-    )
+    return or_(has_text, Transaction.patient_id.in_(patient_ids))
 
 
 async def list_transactions(

@@ -91,7 +91,7 @@ class TransactionRead(ResponseSchema):
 
 
 class TransactionFilters(PageParams):
-    q: SearchQuery | None = Field(default=None, description="Operation, note or patient name.")
+    q: SearchQuery | None = Field(default=None, description="Operation, note, patient or amount.")
     start_date: ClinicDate | None = None
     end_date: ClinicDate | None = None
     type: TransactionType | None = None
