@@ -16,9 +16,9 @@ export function useAuthSessions(): UseQueryResult<AuthSessionRead[]> {
 }
 
 export function useDeleteAuthSession(): UseMutationResult<void, Error, string> {
-  return useOnlineWrite('member', deleteSession);
+  return useOnlineWrite('auth_session', deleteSession);
 }
 
 export function useDeleteMemberSessions(): UseMutationResult<void, Error, string> {
-  return useOnlineWrite('member', deleteMemberSessions);
+  return useOnlineWrite('auth_session', deleteMemberSessions);
 }

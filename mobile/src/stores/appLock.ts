@@ -16,6 +16,10 @@ export const useAppLockStore = create<AppLockState>(() => ({
   openSystemPromptCount: 0,
 }));
 
+export function unlockApp(): void {
+  useAppLockStore.setState({ status: 'unlocked' });
+}
+
 function addToPromptCount(delta: number): void {
   useAppLockStore.setState(({ openSystemPromptCount }) => ({
     openSystemPromptCount: openSystemPromptCount + delta,

@@ -7,7 +7,7 @@ from fastapi import APIRouter, Query
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vezne.accounts import service
-from vezne.accounts.dependencies import DetachedMember
+from vezne.accounts.dependencies import DetachedAdmin, DetachedMember
 from vezne.accounts.schemas import AuthSessionRead, DeletionConfirmation
 from vezne.auth.codes import consume_code
 from vezne.auth.dependencies import Claims, Reader, UnrestrictedWriter, begin_write
@@ -59,3 +59,12 @@ async def delete_account(
     async with begin_confirmed_transaction(resources, caller, body.code) as db_session:
         actor = await begin_write(db_session, claims)
         await service.delete_account(db_session, actor)
+
+
+@router.post("/clinic/deletion", status_code=204)
+async def delete_clinic(
+    resources: AppResources, caller: DetachedAdmin, claims: Claims, body: DeletionConfirmation
+) -> None:
+    async with begin_confirmed_transaction(resources, caller, body.code) as db_session:
+        actor = await begin_write(db_session, claims)
+        await service.delete_clinic(db_session, resources.photo_storage, actor.clinic_id)

@@ -1,5 +1,7 @@
 """A member's auth sessions, and the deletion of an account or a clinic."""
 
+import asyncio
+from functools import partial
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -15,10 +17,13 @@ from vezne.auth.sessions import end_sessions
 from vezne.auth.tokens import REFRESH_TOKEN_LIFETIME
 from vezne.base_model import get_current_time
 from vezne.base_schema import Instant
+from vezne.clinics.models import Clinic
+from vezne.database import run_after_commit
 from vezne.members.models import Member
 from vezne.members.service import require_another_admin
 from vezne.pagination import Keyset, Page, PageParams, fetch_page
 from vezne.passkeys.models import Passkey
+from vezne.photos.storage import PhotoStorage
 from vezne.records import get_record
 
 NEWEST_FIRST = Keyset(
@@ -62,3 +67,11 @@ async def delete_account(db_session: AsyncSession, actor: Member) -> None:
     actor.name = None
     actor.email = None
     actor.active = False
+
+
+async def delete_clinic(db_session: AsyncSession, storage: PhotoStorage, clinic_id: UUID) -> None:
+    """Delete the clinic's rows, by cascade, and its photo files after the commit."""
+    # The cascade would delete the auth sessions too, but would leave their sockets open.
+    await end_sessions(db_session, AuthSession.clinic_id == clinic_id)
+    await db_session.execute(delete(Clinic).where(Clinic.id == clinic_id))
+    run_after_commit(db_session, partial(asyncio.to_thread, storage.remove_clinic, clinic_id))

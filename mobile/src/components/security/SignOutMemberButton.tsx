@@ -8,9 +8,8 @@ import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Row';
 import { useDeleteMemberSessions } from '@/hooks/useAuthSessions';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { showErrorToast } from '@/hooks/useOnlineWrite';
-import { requestConfirmation } from '@/stores/confirmation';
-import { showToast } from '@/stores/toast';
+
+import { confirmRevocation } from './confirmRevocation';
 
 export interface SignOutMemberButtonProps {
   member: MemberRead;
@@ -22,19 +21,14 @@ export function SignOutMemberButton({ member }: SignOutMemberButtonProps): React
   const deletion = useDeleteMemberSessions();
   const { id, name } = member;
 
-  async function confirmSignOut(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmSignOut(): Promise<void> {
+    return confirmRevocation({
       title: t('security.member.title'),
       message: t('security.member.message', { name }),
       confirmLabel: t('security.member.confirm'),
-      isDestructive: true,
+      successMessage: t('security.member.signedOut', { name }),
+      sendRequest: () => deletion.mutateAsync(id),
     });
-    if (isConfirmed) {
-      deletion.mutate(id, {
-        onSuccess: () => showToast({ message: t('security.member.signedOut', { name }) }),
-        onError: showErrorToast,
-      });
-    }
   }
 
   return (

@@ -74,7 +74,6 @@ export const security = {
     exportHint: 'All records and photos in one ZIP file',
   },
   deletion: {
-    irreversible: 'This can’t be undone.',
     sendCode: 'E-mail me a code',
     unsent_one: '{{count}} entry on this phone hasn’t been sent and will be lost',
     unsent_other: '{{count}} entries on this phone haven’t been sent and will be lost',
@@ -88,7 +87,7 @@ export const security = {
     account: {
       action: 'Delete my account',
       title: 'Delete your account?',
-      subject: 'You’ll leave {{clinic}}.',
+      message: 'You’ll leave {{clinic}}. This can’t be undone.',
       identity: 'Your name, e-mail address and passkeys are erased.',
       devices: 'You’re signed out on every device.',
       records: 'What you recorded stays with the clinic, under “Former member”.',
@@ -98,7 +97,7 @@ export const security = {
     clinic: {
       action: 'Delete the clinic',
       title: 'Delete the clinic?',
-      subject: '{{clinic}} will be deleted for the whole team.',
+      message: '{{clinic}} will be deleted for the whole team. This can’t be undone.',
       records: 'Every patient, transaction and appointment is erased.',
       photos: 'All photos and the activity log are erased.',
       team: 'Everyone’s account is deleted, yours included.',

@@ -77,7 +77,6 @@ export const security = {
     exportHint: 'Tüm kayıtlar ve fotoğraflar tek ZIP dosyasında',
   },
   deletion: {
-    irreversible: 'Bu işlem geri alınamaz.',
     sendCode: 'E-postama kod gönder',
     unsent_one: 'Bu telefondaki {{count}} kayıt henüz gönderilmedi ve kaybolacak',
     unsent_other: 'Bu telefondaki {{count}} kayıt henüz gönderilmedi ve kaybolacak',
@@ -90,7 +89,7 @@ export const security = {
     account: {
       action: 'Hesabımı sil',
       title: 'Hesabınız silinsin mi?',
-      subject: '{{clinic}} ekibinden ayrılacaksınız.',
+      message: '{{clinic}} ekibinden ayrılacaksınız. Bu işlem geri alınamaz.',
       identity: 'Adınız, e-posta adresiniz ve geçiş anahtarlarınız silinir.',
       devices: 'Tüm cihazlardaki oturumlarınız kapatılır.',
       records: 'Girdiğiniz kayıtlar klinikte “Eski üye” adıyla kalır.',
@@ -100,7 +99,7 @@ export const security = {
     clinic: {
       action: 'Kliniği sil',
       title: 'Klinik silinsin mi?',
-      subject: '{{clinic}} tüm ekip için silinecek.',
+      message: '{{clinic}} tüm ekip için silinecek. Bu işlem geri alınamaz.',
       records: 'Tüm hastalar, işlemler ve randevular silinir.',
       photos: 'Tüm fotoğraflar ve hareket geçmişi silinir.',
       team: 'Sizinki dahil herkesin hesabı silinir.',
