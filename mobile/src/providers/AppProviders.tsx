@@ -6,8 +6,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from '@/api/queryClient';
+import { AppLockGate } from '@/components/security/AppLockGate';
 import { ConfirmationHost } from '@/components/ui/ConfirmationHost';
-import { ToastHost } from '@/components/ui/ToastHost';
 
 import { ThemeProvider } from './ThemeProvider';
 
@@ -22,11 +22,12 @@ export function AppProviders({ children }: AppProvidersProps): ReactNode {
         <KeyboardProvider>
           <QueryClientProvider client={queryClient}>
             <ThemeProvider>
-              <PortalProvider shouldAddRootHost>
-                {children}
-                <ConfirmationHost />
-              </PortalProvider>
-              <ToastHost />
+              <AppLockGate>
+                <PortalProvider shouldAddRootHost>
+                  {children}
+                  <ConfirmationHost />
+                </PortalProvider>
+              </AppLockGate>
             </ThemeProvider>
           </QueryClientProvider>
         </KeyboardProvider>

@@ -1,9 +1,11 @@
 import type { MemberStorage } from '@/services/memberStorage';
 
+import { startAppLock } from './appLock';
 import { startCachePersistence } from './cachePersistence';
 import { startLiveEvents } from './liveEvents';
 import { startMeSync } from './meSync';
 import { startMutationWorker } from './mutationWorker';
+import { startPasskeyOffer } from './passkeyOffer';
 import { startPatientIndex } from './patientIndex';
 import { startScheduleSync } from './schedule';
 
@@ -16,6 +18,8 @@ type StartTask = (storage: MemberStorage, origin: SessionOrigin) => StopTask | P
 
 /** Started in this order, and stopped in reverse order when the session ends. */
 export const SESSION_TASKS: StartTask[] = [
+  startAppLock,
+  startPasskeyOffer,
   startCachePersistence,
   startMeSync,
   startPatientIndex,

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SignInForm } from '@/components/auth/SignInForm';
+import { PasskeySignInButton } from '@/components/security/PasskeySignInButton';
 import { Banner } from '@/components/ui/Banner';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { Logo } from '@/components/ui/Logo';
@@ -37,6 +38,7 @@ export default function SignInScreen(): ReactNode {
           </YStack>
           {wasRevoked && <Banner icon={LogOut} tone="slate" title={t('auth.sessionEnded')} />}
           <SignInForm />
+          <PasskeySignInButton />
         </YStack>
         <Touchable
           aria-label={t('auth.register.title')}

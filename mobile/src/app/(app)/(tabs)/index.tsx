@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReadOnlyBanner } from '@/components/common/ReadOnlyBanner';
+import { PasskeyOffer } from '@/components/security/PasskeyOffer';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { LatestTransactions } from '@/components/today/LatestTransactions';
 import { SetupChecklist } from '@/components/today/SetupChecklist';
@@ -46,6 +47,7 @@ export default function TodayScreen(): ReactNode {
         <TodayShortcuts />
         <LatestTransactions />
         {isAdmin && !isReadOnly && <SetupChecklist />}
+        <PasskeyOffer />
       </ScreenScrollView>
       <FloatingButton
         icon={Plus}
