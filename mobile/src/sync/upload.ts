@@ -1,0 +1,74 @@
+import type { ErrorCode, PhotoOwnerType } from '@/api/generated/api.schemas';
+import type { StoredPhoto } from '@/services/photoStore';
+
+import { isUnsent, type Mutation } from './mutation';
+
+export const MAX_PHOTOS_PER_RECORD = 10;
+
+export interface PhotoOwner {
+  type: PhotoOwnerType;
+  id: string;
+  /** The patient of an appointment, whose gallery shows the appointment's photos. */
+  patientId?: string | null;
+}
+
+/** A compressed photo in a temporary file, not yet attached to a record. */
+export interface PhotoDraft {
+  id: string;
+  uri: string;
+  width: number;
+  height: number;
+  takenAt: string;
+}
+
+export type UploadFailure = ErrorCode | 'network_error' | 'file_unreadable';
+
+/** One queued photo. This is a stored format: changing it needs a new format version. */
+export interface Upload extends Omit<PhotoDraft, 'uri'>, StoredPhoto {
+  /** The photo's id, and also the idempotency key. */
+  id: string;
+  queuedAt: number;
+  owner: PhotoOwner;
+  status: 'pending' | 'acknowledged' | 'failed';
+  acknowledgedAt?: number;
+  failure?: UploadFailure;
+}
+
+export function isUnsentUpload({ status }: Upload): boolean {
+  return status !== 'acknowledged';
+}
+
+export function isInGallery(
+  { type, id, patientId }: PhotoOwner,
+  galleryPatientId: string,
+): boolean {
+  return (
+    (type === 'patient' && id === galleryPatientId) ||
+    (type === 'appointment' && patientId === galleryPatientId)
+  );
+}
+
+/** Return the first pending upload whose owner has no unsent create or delete. */
+export function findSendableUpload(uploads: Upload[], mutations: Mutation[]): Upload | undefined {
+  const blockedOwnerIds = new Set(
+    mutations
+      .filter((mutation) => isUnsent(mutation) && mutation.action !== 'update')
+      .map(({ record }) => record.id),
+  );
+  return uploads.find(
+    ({ status, owner }) => status === 'pending' && !blockedOwnerIds.has(owner.id),
+  );
+}
+
+/** List the records whose create was discarded, or whose delete was stored, between two states. */
+export function listRemovedRecordIds(previous: Mutation[], current: Mutation[]): string[] {
+  const currentStatuses = new Map(current.map(({ id, status }) => [id, status]));
+  return previous
+    .filter(isUnsent)
+    .filter(
+      ({ id, action }) =>
+        (action === 'create' && !currentStatuses.has(id)) ||
+        (action === 'delete' && currentStatuses.get(id) === 'acknowledged'),
+    )
+    .map(({ record }) => record.id);
+}
