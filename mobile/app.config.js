@@ -1,4 +1,52 @@
+const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+
 const BRAND_COLOR = '#1560DB';
+const APP_ID = 'app.vezne';
+
+const USAGE_TEXTS = {
+  en: {
+    NSCameraUsageDescription: 'Vezne uses the camera to add photos to your clinic’s records.',
+    NSFaceIDUsageDescription: 'Vezne uses Face ID to unlock your clinic’s records.',
+    NSPhotoLibraryUsageDescription:
+      'Vezne adds only the photos you choose to your clinic’s records.',
+  },
+  tr: {
+    NSCameraUsageDescription:
+      'Vezne, klinik kayıtlarınıza fotoğraf eklemek için kamerayı kullanır.',
+    NSFaceIDUsageDescription: 'Vezne, klinik kayıtlarınızın kilidini açmak için Face ID kullanır.',
+    NSPhotoLibraryUsageDescription:
+      'Vezne yalnızca seçtiğiniz fotoğrafları klinik kayıtlarınıza ekler.',
+  },
+};
+
+// Expo's template and libraries declare these. The system's photo picker needs no permission.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_IMAGES',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'com.google.android.c2dm.permission.RECEIVE',
+];
+
+/** A passkey belongs to the server's host name, so iOS must know it when the app is built. */
+function listAssociatedDomains() {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  return apiUrl?.startsWith('https://')
+    ? [`webcredentials:${new URL(apiUrl).hostname}`]
+    : undefined;
+}
+
+/** expo-camera's plugin has no option for this Gradle property, which leaves Google's ML Kit out. */
+function disableDocumentScanner(config) {
+  return withGradleProperties(config, (gradleConfig) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'expo.camera.document-scanner-enabled',
+      'false',
+    );
+    return gradleConfig;
+  });
+}
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
@@ -10,22 +58,48 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'app.vezne' },
+  locales: { en: { ios: USAGE_TEXTS.en }, tr: { ios: USAGE_TEXTS.tr } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    associatedDomains: listAssociatedDomains(),
+    // The plugins below keep these texts in place of their defaults.
+    infoPlist: { ...USAGE_TEXTS.en, LSApplicationQueriesSchemes: ['whatsapp'] },
+  },
   android: {
-    package: 'app.vezne',
+    package: APP_ID,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // Without it, Android may deliver an appointment reminder late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   plugins: [
     'expo-router',
     '@react-native-community/datetimepicker',
+    'expo-background-task',
+    [
+      'expo-camera',
+      { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
+    ],
+    disableDocumentScanner,
+    'expo-image',
+    ['expo-image-picker', { microphonePermission: false }],
+    'expo-local-authentication',
     ['expo-localization', { supportedLocales: ['en', 'tr'] }],
-    ['expo-secure-store', { configureAndroidBackup: false }],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: BRAND_COLOR,
+        enableRemoteNotifications: false,
+      },
+    ],
+    // Its rules keep the app's files out of a device-to-device transfer, which ignores allowBackup.
+    'expo-secure-store',
     [
       'expo-splash-screen',
       {
