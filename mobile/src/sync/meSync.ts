@@ -11,6 +11,7 @@ import { filterByEntity } from './mutation';
 import { mutationQueue, retryReadOnlyRejections } from './mutationQueue';
 import { applyOverlay } from './overlay';
 import { fetchSnapshot, type Snapshot } from './snapshot';
+import { retryFailedUploads } from './uploadQueue';
 
 // Stored apart from the query cache, which expires: no screen can render without it.
 const STORAGE_NAME = 'cache/me';
@@ -40,6 +41,7 @@ export async function startMeSync(storage: MemberStorage): Promise<() => void> {
     await storeMe(storage, fetched);
     if (fetched.value.clinic.status !== 'read_only') {
       await retryReadOnlyRejections();
+      await retryFailedUploads('clinic_read_only');
     }
     return fetched;
   }

@@ -16,6 +16,7 @@ import { isUnsent } from './mutation';
 import { mutationQueue } from './mutationQueue';
 import { SESSION_TASKS, type SessionOrigin, type StopTask } from './sessionTasks';
 import { fetchSnapshot } from './snapshot';
+import { eraseUploadFiles, uploadQueue, wipeCachedPhotos } from './uploadQueue';
 
 let activeStorage: MemberStorage | null = null;
 let stopTasks: StopTask[] = [];
@@ -24,6 +25,7 @@ let lastClose = Promise.resolve();
 async function startSession(storage: MemberStorage, origin: SessionOrigin): Promise<void> {
   await stopSessionTasks();
   await mutationQueue.open(storage);
+  await uploadQueue.open(storage);
   activeStorage = storage;
   useSessionStore.setState({ wasRevoked: false });
   for (const startTask of SESSION_TASKS) {
@@ -46,12 +48,14 @@ async function closeSession(storage: MemberStorage): Promise<void> {
   await Promise.allSettled([
     removeCredentials(),
     mutationQueue.removeItems((mutation) => !isUnsent(mutation)),
+    wipeCachedPhotos(),
     storage.wipeCacheAndClose(),
   ]);
   hideToast();
   resolveConfirmation(false);
   useSessionStore.setState({ isSignedIn: false });
   mutationQueue.close();
+  uploadQueue.close();
   queryClient.clear();
 }
 
@@ -67,6 +71,7 @@ export function endSession(): Promise<void> {
 /** End the session of a deleted account and erase its unsent data, which nobody can send. */
 export async function eraseMemberData(storageId: string): Promise<void> {
   await endSession();
+  await eraseUploadFiles(storageId);
   await MemberStorage.erase(storageId);
   useSessionStore.setState({ wasRevoked: false });
 }

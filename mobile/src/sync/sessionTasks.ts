@@ -8,6 +8,8 @@ import { startMutationWorker } from './mutationWorker';
 import { startPasskeyOffer } from './passkeyOffer';
 import { startPatientIndex } from './patientIndex';
 import { startScheduleSync } from './schedule';
+import { startUploadCleanup } from './uploadCleanup';
+import { startUploadWorker } from './uploadWorker';
 
 export type SessionOrigin = 'code' | 'passkey' | 'restore';
 
@@ -24,6 +26,8 @@ export const SESSION_TASKS: StartTask[] = [
   startMeSync,
   startPatientIndex,
   startScheduleSync,
+  startUploadCleanup,
   startMutationWorker,
+  startUploadWorker,
   startLiveEvents,
 ];

@@ -4,6 +4,7 @@ import { useSessionStore } from '@/stores/session';
 import { hideToast } from '@/stores/toast';
 import { mutationQueue } from '@/sync/mutationQueue';
 import { restoreSession, signIn, stopSessionTasks } from '@/sync/sessionLifecycle';
+import { uploadQueue } from '@/sync/uploadQueue';
 
 export const TEST_TOKENS = { access_token: 'access-1', refresh_token: 'refresh-1' };
 
@@ -16,6 +17,7 @@ export function startTestSession() {
 export async function stopApp() {
   await stopSessionTasks();
   mutationQueue.close();
+  uploadQueue.close();
   queryClient.clear();
   hideToast();
   resolveConfirmation(false);
