@@ -16,6 +16,7 @@ from vezne.clinics.models import Clinic
 from vezne.clinics.service import lock_clinic
 from vezne.errors import NotFoundError
 from vezne.notifications.jobs import has_due_notifications, send_due_notifications
+from vezne.photos.jobs import remove_orphaned_files
 from vezne.recurring_rules.jobs import generate_due_transactions
 from vezne.resources import Resources
 
@@ -39,10 +40,12 @@ async def run_notifications(resources: Resources, clinic_id: UUID) -> None:
         await send_due_notifications(db_session, await lock_clinic(db_session, clinic_id))
 
 
+# In UTC.
 JOB_CRONTABS: dict[ClinicJob, str] = {
     # Rules become due at a clinic's midnight, which in every zone is on a quarter hour.
     run_recurring_rules: "*/15 * * * *",
     run_notifications: "* * * * *",
+    remove_orphaned_files: "30 1 * * *",
 }
 
 

@@ -1,0 +1,72 @@
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { updateNotificationPreferences } from '@/api/generated/api';
+import type { NotificationPreferencesRead } from '@/api/generated/api.schemas';
+import { queryClient } from '@/api/queryClient';
+import type { NotificationTarget, NotificationType } from '@/services/notifier';
+import { getServices } from '@/services/registry';
+import { hasUnreadQuery, preferencesQuery } from '@/sync/notifications/queries';
+import { markNotificationRead } from '@/sync/notifications/readMarks';
+
+import { showErrorToast } from './useOnlineWrite';
+
+const TAB_PATHS = ['/reports', '/calendar'];
+
+export function useHasUnreadNotifications(): boolean {
+  return useQuery(hasUnreadQuery).data ?? false;
+}
+
+export function openNotification({ href, notificationId }: NotificationTarget): void {
+  if (notificationId !== undefined) {
+    markNotificationRead(notificationId);
+  }
+  // Navigating to a tab from a stacked screen would stack a second tab bar.
+  if (TAB_PATHS.some((path) => href.startsWith(path)) && router.canDismiss()) {
+    router.dismissTo(href);
+  } else {
+    router.navigate(href);
+  }
+}
+
+/** Open the record of each notification tapped in the system tray. Call once, in the app layout. */
+export function useNotificationTaps(): void {
+  useEffect(() => getServices().notifier.subscribeToTaps(openNotification), []);
+}
+
+export interface PreferenceChange {
+  type: NotificationType;
+  isEnabled: boolean;
+}
+
+function cachePreference({ type, isEnabled }: PreferenceChange): void {
+  queryClient.setQueryData(
+    preferencesQuery.queryKey,
+    (preferences) => preferences && { ...preferences, [type]: isEnabled },
+  );
+}
+
+/** changePreference applies at once, and is reverted with an error toast if saving fails. */
+export function useNotificationPreferences(): {
+  query: UseQueryResult<NotificationPreferencesRead>;
+  changePreference: (change: PreferenceChange) => void;
+} {
+  const { mutate } = useMutation({
+    // A scope sends rapid changes in order.
+    scope: { id: 'notificationPreferences' },
+    mutationFn: ({ type, isEnabled }: PreferenceChange) =>
+      updateNotificationPreferences({ [type]: isEnabled }),
+    async onMutate(change) {
+      await queryClient.cancelQueries({ queryKey: preferencesQuery.queryKey });
+      cachePreference(change);
+    },
+    onError(error, { type, isEnabled }) {
+      cachePreference({ type, isEnabled: !isEnabled });
+      showErrorToast(error);
+      // The change may have been stored although its response was lost.
+      void queryClient.invalidateQueries({ queryKey: preferencesQuery.queryKey });
+    },
+  });
+  return { query: useQuery(preferencesQuery), changePreference: mutate };
+}
