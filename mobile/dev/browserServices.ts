@@ -1,6 +1,7 @@
 import type { DeviceServices } from '@/services/registry';
 
 import { browserDateTimePicker } from './browserDateTimePicker';
+import { browserNotifier } from './browserNotifier';
 import { browserPhotoStore } from './browserPhotoStore';
 import { browserSecureStore } from './browserSecureStore';
 import { browserAppSwitcher, browserBiometrics, browserPasskeys } from './browserSecurity';
@@ -14,4 +15,5 @@ export const browserServices: DeviceServices = {
   passkeys: browserPasskeys,
   biometrics: browserBiometrics,
   appSwitcher: browserAppSwitcher,
+  notifier: browserNotifier,
 };

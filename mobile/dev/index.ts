@@ -4,6 +4,8 @@ import type { DeviceServices } from '@/services/registry';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
+import { devPushGateway } from './devPushGateway';
+
 const DEV_SERVER_PORT = 8000;
 const isBrowser = Platform.OS === 'web';
 
@@ -18,4 +20,7 @@ const deviceServices: DeviceServices = isBrowser
   ? require('./browserServices').browserServices
   : require('@/services/deviceServices').deviceServices;
 
-registerApp({ ...deviceServices, apiUrl: getApiUrl() });
+registerApp({ ...deviceServices, apiUrl: getApiUrl(), pushGateway: devPushGateway });
+if (!isBrowser) {
+  require('@/sync/notifications/backgroundTask').registerNotificationTask();
+}

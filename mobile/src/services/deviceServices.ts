@@ -3,6 +3,7 @@ import * as Device from 'expo-device';
 import { deviceAppSwitcher } from './appSwitcher';
 import { deviceBiometrics } from './biometrics';
 import { deviceDateTimePicker } from './dateTimePicker';
+import { deviceNotifier } from './notifier';
 import { devicePasskeys } from './passkeys';
 import { devicePhotoStore } from './photoStore';
 import type { DeviceServices } from './registry';
@@ -17,4 +18,5 @@ export const deviceServices: DeviceServices = {
   passkeys: devicePasskeys,
   biometrics: deviceBiometrics,
   appSwitcher: deviceAppSwitcher,
+  notifier: deviceNotifier,
 };

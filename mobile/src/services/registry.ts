@@ -1,8 +1,10 @@
 import type { AppSwitcher } from './appSwitcher';
 import type { Biometrics } from './biometrics';
 import type { DateTimePicker } from './dateTimePicker';
+import type { Notifier } from './notifier';
 import type { Passkeys } from './passkeys';
 import type { PhotoStore } from './photoStore';
+import type { PushGateway } from './pushGateway';
 import type { SecureStore } from './secureStore';
 
 export interface DeviceServices {
@@ -13,10 +15,12 @@ export interface DeviceServices {
   passkeys: Passkeys;
   biometrics: Biometrics;
   appSwitcher: AppSwitcher;
+  notifier: Notifier;
 }
 
 export interface Services extends DeviceServices {
   apiUrl: string;
+  pushGateway: PushGateway;
 }
 
 let registeredServices: Services | null = null;

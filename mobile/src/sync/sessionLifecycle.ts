@@ -21,6 +21,7 @@ import { eraseUploadFiles, uploadQueue, wipeCachedPhotos } from './uploadQueue';
 let activeStorage: MemberStorage | null = null;
 let stopTasks: StopTask[] = [];
 let lastClose = Promise.resolve();
+let pendingRestore: Promise<void> | null = null;
 
 async function startSession(storage: MemberStorage, origin: SessionOrigin): Promise<void> {
   await stopSessionTasks();
@@ -76,8 +77,7 @@ export async function eraseMemberData(storageId: string): Promise<void> {
   useSessionStore.setState({ wasRevoked: false });
 }
 
-/** Resume the stored session, if there is one, without using the network. */
-export async function restoreSession(): Promise<void> {
+async function startStoredSession(): Promise<void> {
   if (useSessionStore.getState().isSignedIn) {
     return;
   }
@@ -87,6 +87,17 @@ export async function restoreSession(): Promise<void> {
     // The iOS keychain outlives an uninstall, but the rest of the session does not.
     await ((await hasStoredMe(storage)) ? startSession(storage, 'restore') : removeCredentials());
   }
+}
+
+/**
+ * Resume the stored session, if there is one, without using the network. The background task and
+ * a starting app may call this together, so callers share one run.
+ */
+export function restoreSession(): Promise<void> {
+  pendingRestore ??= startStoredSession().finally(() => {
+    pendingRestore = null;
+  });
+  return pendingRestore;
 }
 
 export async function signIn(tokens: TokenPair, origin: SessionOrigin = 'code'): Promise<void> {

@@ -6,6 +6,7 @@ import { startLiveEvents } from './liveEvents';
 import { startMeSync } from './meSync';
 import { startMutationWorker } from './mutationWorker';
 import { startPasskeyOffer } from './passkeyOffer';
+import { startNotifications } from './notifications/sessionTask';
 import { startPatientIndex } from './patientIndex';
 import { startScheduleSync } from './schedule';
 import { startUploadCleanup } from './uploadCleanup';
@@ -29,5 +30,6 @@ export const SESSION_TASKS: StartTask[] = [
   startUploadCleanup,
   startMutationWorker,
   startUploadWorker,
+  startNotifications,
   startLiveEvents,
 ];

@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 import type { DateTimeInputProps } from '@/services/dateTimePicker';
 import type { Services } from '@/services/registry';
 
+import { FakeNotifier, FakePushGateway } from './notifications';
 import { createFakePhotoStore } from './photoStore';
 import { createFakeSecurityServices } from './security';
 
@@ -24,6 +25,8 @@ export function createFakeServices(): Services {
       setItem: async (key, value) => void secureValues.set(key, value),
       removeItem: async (key) => void secureValues.delete(key),
     },
+    notifier: new FakeNotifier(),
+    pushGateway: new FakePushGateway(),
     photoStore: createFakePhotoStore(),
     dateTimePicker: { presentation: 'inline', Input: FakeDateTimeInput },
   };

@@ -4,6 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from dev.demo.history import HISTORY_DAYS, HistoryBuilder
+from dev.demo.notifications import insert_demo_notifications
 from vezne.base_model import get_current_time
 from vezne.clinics.models import Clinic, ClinicStatus
 from vezne.database import Database
@@ -47,4 +48,5 @@ async def seed_demo_clinic(settings: Settings) -> None:
                 await insert_member(db_session, member)
                 members.append(member)
             await HistoryBuilder(clinic, members).insert_history(db_session)
+            await insert_demo_notifications(db_session, clinic, members)
     await database.close()

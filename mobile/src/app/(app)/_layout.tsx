@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useNotificationTaps } from '@/hooks/useNotifications';
+
 export const unstable_settings = { anchor: '(tabs)' };
 
 function isFormRoute(routeName: string): boolean {
@@ -8,6 +10,7 @@ function isFormRoute(routeName: string): boolean {
 }
 
 export default function AppLayout(): ReactNode {
+  useNotificationTaps();
   // Forms slide up but are not native modals, which would cover the sheets and the toast.
   return (
     <Stack

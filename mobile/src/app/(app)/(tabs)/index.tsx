@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ReadOnlyBanner } from '@/components/common/ReadOnlyBanner';
 import { PasskeyOffer } from '@/components/security/PasskeyOffer';
+import { NotificationBell } from '@/components/notifications/NotificationBell';
+import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { LatestTransactions } from '@/components/today/LatestTransactions';
 import { SetupChecklist } from '@/components/today/SetupChecklist';
@@ -32,11 +34,14 @@ export default function TodayScreen(): ReactNode {
         title={t('common.today')}
         overline={`${formatDate(today, 'weekdayDayMonth')} · ${clinic.name}`}
         actions={
-          <IconButton
-            icon={History}
-            label={t('today.activityLog')}
-            onPress={() => router.push('/activity')}
-          />
+          <>
+            <IconButton
+              icon={History}
+              label={t('today.activityLog')}
+              onPress={() => router.push('/activity')}
+            />
+            <NotificationBell />
+          </>
         }
       />
       <ScreenScrollView hasFloatingButton onRefresh={invalidateAllQueries}>
@@ -45,6 +50,7 @@ export default function TodayScreen(): ReactNode {
         <TrialBanner />
         <TodayTotals />
         <TodayShortcuts />
+        <NotificationPrompt />
         <LatestTransactions />
         {isAdmin && !isReadOnly && <SetupChecklist />}
         <PasskeyOffer />
