@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useNotificationTaps } from '@/hooks/useNotifications';
+import { ConflictSheet } from '@/components/sync/ConflictSheet';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
@@ -13,12 +14,12 @@ export default function AppLayout(): ReactNode {
   useNotificationTaps();
   // Forms slide up but are not native modals, which would cover the sheets and the toast.
   return (
-    <Stack
+    <><Stack
       screenOptions={({ route }) => ({
         headerShown: false,
         animation: isFormRoute(route.name) ? 'slide_from_bottom' : 'default',
         animationDuration: 250,
       })}
-    />
+    /><ConflictSheet /></>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SignInForm } from '@/components/auth/SignInForm';
 import { PasskeySignInButton } from '@/components/security/PasskeySignInButton';
+import { UnsentEntriesNotice } from '@/components/sync/UnsentEntriesNotice';
 import { Banner } from '@/components/ui/Banner';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { Logo } from '@/components/ui/Logo';
@@ -37,6 +38,7 @@ export default function SignInScreen(): ReactNode {
             </Text>
           </YStack>
           {wasRevoked && <Banner icon={LogOut} tone="slate" title={t('auth.sessionEnded')} />}
+          <UnsentEntriesNotice />
           <SignInForm />
           <PasskeySignInButton />
         </YStack>
