@@ -38,6 +38,8 @@ async function fetchAsRows<Row>(fetchRecord: () => Promise<Row>): Promise<Row[]>
 export interface RecordResult<Row> {
   /** Undefined while loading. If query.data is also set, the record does not exist. */
   record: Overlaid<Row> | undefined;
+  /** When the request for the server's version of record started. */
+  requestedAt?: number;
   query: UseQueryResult;
 }
 
@@ -57,6 +59,7 @@ export function useRecord<Entity extends QueuedEntity>(
     [queryRoot, id],
   );
   const isListNewer = listed && listed.requestedAt > (query.data?.requestedAt ?? 0);
-  const rows = useOverlay(entity, isListNewer ? listed : query.data);
-  return { record: rows.find((row) => row.id === id), query };
+  const snapshot = isListNewer ? listed : query.data;
+  const record = useOverlay(entity, snapshot).find((row) => row.id === id);
+  return { record, requestedAt: snapshot?.requestedAt, query };
 }

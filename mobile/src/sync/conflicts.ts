@@ -28,7 +28,9 @@ export function getCurrentRecord(mutation: Mutation): FieldValues {
 
 export function groupFields({ entity }: Mutation, fields: string[]): FieldGroup[] {
   const groups = [ENTITY_CONFIGS[entity].fieldGroup ?? [], ...LINK_GROUPS];
-  return [...new Set(fields.map((field) => groups.find((group) => group.includes(field)) ?? [field]))];
+  return [
+    ...new Set(fields.map((field) => groups.find((group) => group.includes(field)) ?? [field])),
+  ];
 }
 
 export function listConflictingGroups(mutation: Mutation): FieldGroup[] {
@@ -46,7 +48,10 @@ export function mergeTexts(mutation: Mutation, field: string): string | null {
  * Send mutation again, based on the server's current record. choices is keyed by the first field of
  * each conflicting group. The mutation's other changes are kept.
  */
-export function resolveConflict(mutation: Mutation, choices: Record<string, ConflictChoice>): Promise<void> {
+export function resolveConflict(
+  mutation: Mutation,
+  choices: Record<string, ConflictChoice>,
+): Promise<void> {
   const changes: FieldValues = pickFields(mutation.record, Object.keys(mutation.previousValues));
   for (const group of listConflictingGroups(mutation)) {
     if (choices[group[0]] === 'theirs') {

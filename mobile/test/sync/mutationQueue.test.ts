@@ -45,10 +45,23 @@ it('sends the money fields together, with the values that the user saw', async (
   await advancePastRetries();
 
   const unchanged = { type: 'income', currency: 'TRY', applied_amount: null };
-  expect(server.listRequests('PATCH /transactions/a')[0].body).toEqual({ ...unchanged, amount: '150.00', expected_values: { ...unchanged, amount: '100.00' } });
+  expect(server.listRequests('PATCH /transactions/a')[0].body).toEqual({
+    ...unchanged,
+    amount: '150.00',
+    expected_values: { ...unchanged, amount: '100.00' },
+  });
 });
 
-it.each([[408, 'pending'], [429, 'pending'], [502, 'pending'], [503, 'pending'], [504, 'pending'], [403, 'rejected'], [422, 'rejected'], [500, 'rejected']])('leaves a mutation that always gets %d %s', async (status, expectedStatus) => {
+it.each([
+  [408, 'pending'],
+  [429, 'pending'],
+  [502, 'pending'],
+  [503, 'pending'],
+  [504, 'pending'],
+  [403, 'rejected'],
+  [422, 'rejected'],
+  [500, 'rejected'],
+])('leaves a mutation that always gets %d %s', async (status, expectedStatus) => {
   server.setHandler('POST /transactions', () => ({ status }));
 
   await enqueueCreate('transaction', transaction);
@@ -67,7 +80,9 @@ it('treats the deletion of a missing record as done', async () => {
 });
 
 it('sends a rejected create again with the correction from an edit', async () => {
-  server.setHandler('POST /transactions', ({ body }, applyDefault) => (body.amount === '100.00' ? buildError(422, 'validation_failed') : applyDefault()));
+  server.setHandler('POST /transactions', ({ body }, applyDefault) =>
+    body.amount === '100.00' ? buildError(422, 'validation_failed') : applyDefault(),
+  );
   await enqueueCreate('transaction', transaction);
   await advancePastRetries();
 
@@ -79,7 +94,9 @@ it('sends a rejected create again with the correction from an edit', async () =>
 
 it('sends what a read-only clinic rejected once the clinic is activated', async () => {
   server.me.clinic.status = 'read_only';
-  server.setHandler('POST /transactions', (_request, applyDefault) => (server.me.clinic.status === 'read_only' ? buildError(403, 'clinic_read_only') : applyDefault()));
+  server.setHandler('POST /transactions', (_request, applyDefault) =>
+    server.me.clinic.status === 'read_only' ? buildError(403, 'clinic_read_only') : applyDefault(),
+  );
   await enqueueCreate('transaction', transaction);
   await advancePastRetries();
 
@@ -118,9 +135,14 @@ describe('when the note of an edit conflicts', () => {
     ['both', { note: 'Theirs\n\nMine', payment_method: 'card' }],
   ] as const)('choosing %s stores %j', async (choice, expectedValues) => {
     const currentRecord = { ...transaction, note: 'Theirs' };
-    const conflict = buildError(409, 'edit_conflict', { conflicting_fields: ['note'], current_record: currentRecord });
+    const conflict = buildError(409, 'edit_conflict', {
+      conflicting_fields: ['note'],
+      current_record: currentRecord,
+    });
     server.transactions.add(currentRecord);
-    server.setHandler('PATCH /transactions/a', ({ body }, applyDefault) => (JSON.stringify(body.expected_values).includes('Original') ? conflict : applyDefault()));
+    server.setHandler('PATCH /transactions/a', ({ body }, applyDefault) =>
+      JSON.stringify(body.expected_values).includes('Original') ? conflict : applyDefault(),
+    );
     await enqueueUpdate('transaction', transaction, { note: 'Mine', payment_method: 'card' });
     await advancePastRetries();
 

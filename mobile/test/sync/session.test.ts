@@ -18,7 +18,10 @@ import { restartApp, startTestSession, TEST_TOKENS } from '../support/session';
 const NEW_TOKENS = { access_token: 'access-2', refresh_token: 'refresh-2' };
 const QUERY_KEY = ['transactions', 'list', 'latest'] as const;
 
-async function cacheRows(rows: unknown[], queryKey: readonly ['transactions', ...unknown[]] = QUERY_KEY) {
+async function cacheRows(
+  rows: unknown[],
+  queryKey: readonly ['transactions', ...unknown[]] = QUERY_KEY,
+) {
   queryClient.setQueryData(queryKey, await fetchSnapshot(async () => rows));
   await jest.advanceTimersByTimeAsync(1_000);
 }
@@ -34,7 +37,11 @@ beforeEach(async () => {
 
 describe('with an expired access token', () => {
   beforeEach(() => {
-    server.setHandler('*', ({ headers }, applyDefault) => (headers.Authorization === 'Bearer access-2' ? applyDefault() : buildError(401, 'unauthorized')));
+    server.setHandler('*', ({ headers }, applyDefault) =>
+      headers.Authorization === 'Bearer access-2'
+        ? applyDefault()
+        : buildError(401, 'unauthorized'),
+    );
     server.setHandler('POST /auth/refresh', () => ({ status: 200, data: NEW_TOKENS }));
   });
 
@@ -72,7 +79,10 @@ describe('with an expired access token', () => {
     await advancePastRetries();
 
     expect(useSessionStore.getState()).toMatchObject({ isSignedIn: false, credentials: null });
-    expect(await summarizeStoredQueues()).toMatchObject({ entryCount: 1, totals: [{ currency: 'TRY', income: 25_000 }] });
+    expect(await summarizeStoredQueues()).toMatchObject({
+      entryCount: 1,
+      totals: [{ currency: 'TRY', income: 25_000 }],
+    });
   });
 });
 
@@ -109,7 +119,8 @@ describe('with an unsent entry', () => {
   it('still has it after the encryption key could not be read', async () => {
     const { secureStore } = getServices();
     const { getItem } = secureStore;
-    secureStore.getItem = (key) => (key.startsWith('encryptionKey') ? Promise.reject(new Error('Keychain locked')) : getItem(key));
+    secureStore.getItem = (key) =>
+      key.startsWith('encryptionKey') ? Promise.reject(new Error('Keychain locked')) : getItem(key);
     await expect(restartApp()).rejects.toThrow('Keychain locked');
 
     secureStore.getItem = getItem;
@@ -149,7 +160,9 @@ describe('the query cache', () => {
 
     await restartApp();
 
-    expect(queryClient.getQueriesData({ queryKey: ['transactions'] }).map(([key]) => key)).toEqual([['transactions', 'newer']]);
+    expect(queryClient.getQueriesData({ queryKey: ['transactions'] }).map(([key]) => key)).toEqual([
+      ['transactions', 'newer'],
+    ]);
   });
 
   it('keeps an acknowledged mutation while it has only older data', async () => {

@@ -7,7 +7,10 @@ from tests.factories import create_appointment, create_shortcut, create_transact
 from tests.live_server import connect_socket, run_worker
 from vezne.auth.tokens import AccessClaims, decode_token, encode_token
 
-LISTEN_CONNECTIONS = "FROM pg_stat_activity WHERE datname = current_database() AND application_name = 'vezne_listener'"
+LISTEN_CONNECTIONS = (
+    "FROM pg_stat_activity"
+    " WHERE datname = current_database() AND application_name = 'vezne_listener'"
+)
 
 
 @pytest.fixture

@@ -1,8 +1,8 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useNotificationTaps } from '@/hooks/useNotifications';
 import { ConflictSheet } from '@/components/sync/ConflictSheet';
+import { useNotificationTaps } from '@/hooks/useNotifications';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
@@ -14,12 +14,15 @@ export default function AppLayout(): ReactNode {
   useNotificationTaps();
   // Forms slide up but are not native modals, which would cover the sheets and the toast.
   return (
-    <><Stack
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        animation: isFormRoute(route.name) ? 'slide_from_bottom' : 'default',
-        animationDuration: 250,
-      })}
-    /><ConflictSheet /></>
+    <>
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          animation: isFormRoute(route.name) ? 'slide_from_bottom' : 'default',
+          animationDuration: 250,
+        })}
+      />
+      <ConflictSheet />
+    </>
   );
 }

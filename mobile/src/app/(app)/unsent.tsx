@@ -29,7 +29,14 @@ export default function UnsentScreen(): ReactNode {
 
   const header = (
     <YStack gap="md">
-      {!isOnline && <Banner icon={CloudOff} tone="amber" title={t('common.offline')} message={t('sync.unsent.offlineMessage')} />}
+      {!isOnline && (
+        <Banner
+          icon={CloudOff}
+          tone="amber"
+          title={t('common.offline')}
+          message={t('sync.unsent.offlineMessage')}
+        />
+      )}
       <ReadOnlyBanner />
       {rejected.length > 0 && (
         <Section title={t('sync.unsent.rejected')}>
@@ -39,7 +46,15 @@ export default function UnsentScreen(): ReactNode {
         </Section>
       )}
       {pending.length > 0 && <Section title={t('sync.unsent.pending')} />}
-      {rejected.length + pending.length === 0 && <EmptyState subject="list" icon={Check} tone="green" title={t('sync.unsent.empty.title')} message={t('sync.unsent.empty.message')} />}
+      {rejected.length + pending.length === 0 && (
+        <EmptyState
+          subject="list"
+          icon={Check}
+          tone="green"
+          title={t('sync.unsent.empty.title')}
+          message={t('sync.unsent.empty.message')}
+        />
+      )}
     </YStack>
   );
 

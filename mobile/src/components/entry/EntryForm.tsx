@@ -1,47 +1,64 @@
 import { YStack } from '@tamagui/stacks';
-import { type ReactNode, useEffect } from 'react';
+import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FormExitGuard } from '@/components/common/FormExitGuard';
 import { ReadOnlyBanner } from '@/components/common/ReadOnlyBanner';
 import { TransactionTypeControl } from '@/components/common/TransactionTypeControl';
+import { PhotoChip } from '@/components/photos/PhotoChip';
 import { RowGroup } from '@/components/ui/Card';
 import { ChipRow } from '@/components/ui/Chip';
 import { StackHeader } from '@/components/ui/Header';
 import { Keypad } from '@/components/ui/Keypad';
-import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useMe } from '@/hooks/useMe';
 import type { EditableTransactionFields } from '@/hooks/useTransactionWrites';
+import { useQueuedPhotoCount } from '@/hooks/useUploads';
 import { hideToast } from '@/stores/toast';
+import { enqueuePhotos } from '@/sync/uploadQueue';
 import { space } from '@/theme/metrics';
 import { applyKey, type KeypadKey } from '@/utils/amountInput';
 
 import { EntryAmount } from './EntryAmount';
+import { EntryCharges } from './EntryCharges';
 import { EntryNoteChip } from './EntryNoteChip';
 import { EntryOperationRow } from './EntryOperationRow';
 import { EntryOptionsButton } from './EntryOptionsButton';
+import { EntryPatientRow } from './EntryPatientRow';
 import { EntryPaymentChip } from './EntryPaymentChip';
 import { EntryShortcuts } from './EntryShortcuts';
 import { EntryTimeChip } from './EntryTimeChip';
 import { type EntryValues, toTransactionFields } from './entryValues';
 
 export interface EntryFormProps {
+  transactionId: string;
+  /** The photos that the server already has. */
+  photoCount?: number;
   initialValues: EntryValues;
   onSave: (fields: EditableTransactionFields) => Promise<void>;
 }
 
 /** Quick Entry: the screen that creates or edits a transaction. */
-export function EntryForm({ initialValues, onSave }: EntryFormProps): ReactNode {
+export function EntryForm({
+  transactionId,
+  photoCount = 0,
+  initialValues,
+  onSave,
+}: EntryFormProps): ReactNode {
   const { t } = useTranslation();
   const { isAdmin, isReadOnly } = useMe();
   const insets = useSafeAreaInsets();
   const form = useForm({ defaultValues: initialValues });
-  const { submitForm, isSaved } = useFormSubmit(form, (values) =>
-    onSave(toTransactionFields(values)),
-  );
+  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  const existingPhotoCount = photoCount + useQueuedPhotoCount(transactionId);
+  const { submitForm, isSaved } = useFormSubmit(form, async (values) => {
+    await onSave(toTransactionFields(values));
+    await enqueuePhotos({ type: 'transaction', id: transactionId }, values.photos);
+  });
 
   // The previous entry's Undo button would lie over the keypad.
   useEffect(hideToast, []);
@@ -66,13 +83,21 @@ export function EntryForm({ initialValues, onSave }: EntryFormProps): ReactNode 
         }
         actions={isAdmin && <EntryOptionsButton form={form} />}
       />
-      <ScreenScrollView>
-        <ReadOnlyBanner />
-        <EntryShortcuts form={form} />
-        <RowGroup>
-          <EntryOperationRow form={form} />
-        </RowGroup>
-      </ScreenScrollView>
+      <ScrollView ref={scrollView}>
+        <YStack gap="md" paddingHorizontal="lg" paddingBottom="md">
+          <ReadOnlyBanner />
+          <EntryShortcuts form={form} />
+          <RowGroup>
+            <EntryOperationRow form={form} />
+            <EntryPatientRow form={form} />
+          </RowGroup>
+          <EntryCharges
+            form={form}
+            transactionId={transactionId}
+            onLayout={() => scrollView.current?.scrollToEnd()}
+          />
+        </YStack>
+      </ScrollView>
       <YStack
         gap="sm"
         paddingHorizontal="lg"
@@ -87,6 +112,17 @@ export function EntryForm({ initialValues, onSave }: EntryFormProps): ReactNode 
           <EntryPaymentChip form={form} />
           <EntryTimeChip form={form} />
           <EntryNoteChip form={form} />
+          <Controller
+            control={form.control}
+            name="photos"
+            render={({ field }) => (
+              <PhotoChip
+                value={field.value}
+                onChange={field.onChange}
+                existingCount={existingPhotoCount}
+              />
+            )}
+          />
         </ChipRow>
         <Keypad
           onKeyPress={handleKeyPress}

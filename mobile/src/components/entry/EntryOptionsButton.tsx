@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AdminOnlySwitch } from '@/components/common/AdminOnlySwitch';
@@ -16,6 +16,7 @@ export function EntryOptionsButton({ form: { control } }: EntryFieldProps): Reac
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { value: isAdminOnly, onChange } = useController({ control, name: 'admin_only' }).field;
+  const hasCharge = useWatch({ control, name: 'charge_id' }) !== null;
   return (
     <>
       <IconButton
@@ -30,7 +31,12 @@ export function EntryOptionsButton({ form: { control } }: EntryFieldProps): Reac
         title={t('common.moreOptions')}
       >
         <RowGroup backgroundColor="surfaceInset">
-          <AdminOnlySwitch value={isAdminOnly} onChange={onChange} />
+          <AdminOnlySwitch
+            value={isAdminOnly}
+            onChange={onChange}
+            disabled={hasCharge}
+            subtitle={t(hasCharge ? 'charges.entry.adminOnlyConflict' : 'common.adminOnlyHint')}
+          />
         </RowGroup>
         <Button label={t('common.done')} onPress={() => setIsSheetOpen(false)} />
       </Sheet>

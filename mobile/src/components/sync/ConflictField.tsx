@@ -21,7 +21,12 @@ export interface ConflictFieldProps {
 }
 
 /** Both values of one field, side by side. */
-export function ConflictField({ mutation, field, choice, onChange }: ConflictFieldProps): ReactNode {
+export function ConflictField({
+  mutation,
+  field,
+  choice,
+  onChange,
+}: ConflictFieldProps): ReactNode {
   const { t } = useTranslation();
   const { describeField } = useRecordText();
   const { label, value: ownValue } = describeField(field, mutation.record);

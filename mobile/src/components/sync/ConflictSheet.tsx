@@ -9,7 +9,12 @@ import { Text } from '@/components/ui/Text';
 import { useUnsentMutations } from '@/hooks/useMutationQueue';
 import { showErrorToast } from '@/hooks/useOnlineWrite';
 import { postponeConflict, useConflictSheetStore } from '@/stores/conflictSheet';
-import { type ConflictChoice, isConflict, listConflictingGroups, resolveConflict } from '@/sync/conflicts';
+import {
+  type ConflictChoice,
+  isConflict,
+  listConflictingGroups,
+  resolveConflict,
+} from '@/sync/conflicts';
 import type { Mutation } from '@/sync/mutation';
 
 import { ConflictField } from './ConflictField';
@@ -22,12 +27,28 @@ function ConflictForm({ mutation }: { mutation: Mutation }): ReactNode {
   const fields = listConflictingGroups(mutation).map(([firstField]) => firstField);
   return (
     <>
-      <Text color="textSecondary">{t('sync.conflict.message', { name: describeMutation(mutation).title })}</Text>
+      <Text color="textSecondary">
+        {t('sync.conflict.message', { name: describeMutation(mutation).title })}
+      </Text>
       {fields.map((field) => (
-        <ConflictField key={field} mutation={mutation} field={field} choice={choices[field]} onChange={(choice) => setChoices({ ...choices, [field]: choice })} />
+        <ConflictField
+          key={field}
+          mutation={mutation}
+          field={field}
+          choice={choices[field]}
+          onChange={(choice) => setChoices({ ...choices, [field]: choice })}
+        />
       ))}
-      <Button label={t('sync.conflict.submit')} disabled={fields.some((field) => !choices[field])} onPress={() => resolveConflict(mutation, choices).catch(showErrorToast)} />
-      <Button label={t('sync.conflict.later')} variant="secondary" onPress={() => postponeConflict(mutation.id)} />
+      <Button
+        label={t('sync.conflict.submit')}
+        disabled={fields.some((field) => !choices[field])}
+        onPress={() => resolveConflict(mutation, choices).catch(showErrorToast)}
+      />
+      <Button
+        label={t('sync.conflict.later')}
+        variant="secondary"
+        onPress={() => postponeConflict(mutation.id)}
+      />
     </>
   );
 }
@@ -36,14 +57,21 @@ function ConflictForm({ mutation }: { mutation: Mutation }): ReactNode {
 export function ConflictSheet(): ReactNode {
   const { t } = useTranslation();
   const postponedIds = useConflictSheetStore((state) => state.postponedIds);
-  const conflict = useUnsentMutations().find((mutation) => isConflict(mutation) && !postponedIds.includes(mutation.id));
+  const conflict = useUnsentMutations().find(
+    (mutation) => isConflict(mutation) && !postponedIds.includes(mutation.id),
+  );
   // Keeps the content while the sheet closes.
   const [shownConflict, setShownConflict] = useState(conflict);
   if (conflict && conflict !== shownConflict) {
     setShownConflict(conflict);
   }
   return (
-    <Sheet isOpen={conflict !== undefined} onClose={() => conflict && postponeConflict(conflict.id)} title={t('sync.conflict.title')} icon={<IconCircle icon={GitCompareArrows} tone="amber" size={48} />}>
+    <Sheet
+      isOpen={conflict !== undefined}
+      onClose={() => conflict && postponeConflict(conflict.id)}
+      title={t('sync.conflict.title')}
+      icon={<IconCircle icon={GitCompareArrows} tone="amber" size={48} />}
+    >
       {shownConflict && <ConflictForm key={shownConflict.id} mutation={shownConflict} />}
     </Sheet>
   );

@@ -12,7 +12,14 @@ import type { Mutation } from '@/sync/mutation';
 
 import { useRecordText } from './useRecordText';
 
-const ENTITY_ICONS = { transaction: ReceiptText, patient: UserRound, appointment: CalendarDays, charge: HandCoins, photo: ImageIcon, profile: Languages };
+const ENTITY_ICONS = {
+  transaction: ReceiptText,
+  patient: UserRound,
+  appointment: CalendarDays,
+  charge: HandCoins,
+  photo: ImageIcon,
+  profile: Languages,
+};
 
 export interface MutationRowProps {
   mutation: Mutation;
@@ -21,5 +28,10 @@ export interface MutationRowProps {
 export function MutationRow({ mutation }: MutationRowProps): ReactNode {
   const { describeMutation } = useRecordText();
   const tone = mutation.status === 'rejected' ? 'red' : 'amber';
-  return <Row {...describeMutation(mutation)} leading={<IconCircle icon={ENTITY_ICONS[mutation.entity]} tone={tone} />} />;
+  return (
+    <Row
+      {...describeMutation(mutation)}
+      leading={<IconCircle icon={ENTITY_ICONS[mutation.entity]} tone={tone} />}
+    />
+  );
 }

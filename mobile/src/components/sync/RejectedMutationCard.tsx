@@ -27,8 +27,12 @@ export function RejectedMutationCard({ mutation }: MutationRowProps): ReactNode 
   const { describeField } = useRecordText();
   const { entity, action, record, previousValues, rejection } = mutation;
   const hasForm = action !== 'delete' && entity !== 'profile';
-  const refusedFields = ENTITY_CONFIGS[entity].writableFields.filter((field) => field in previousValues || field === rejection?.field);
-  const refusedValues = hasForm ? groupFields(mutation, refusedFields).map(([field]) => describeField(field, record)) : [];
+  const refusedFields = ENTITY_CONFIGS[entity].writableFields.filter(
+    (field) => field in previousValues || field === rejection?.field,
+  );
+  const refusedValues = hasForm
+    ? groupFields(mutation, refusedFields).map(([field]) => describeField(field, record))
+    : [];
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -51,15 +55,38 @@ export function RejectedMutationCard({ mutation }: MutationRowProps): ReactNode 
             {label}: <Text variant="caption">{value ?? t('sync.conflict.empty')}</Text>
           </Text>
         ))}
-        {rejection && <Banner icon={CircleAlert} tone="red" title={translateErrorCode(rejection.code)} />}
+        {rejection && (
+          <Banner icon={CircleAlert} tone="red" title={translateErrorCode(rejection.code)} />
+        )}
         <XStack flexWrap="wrap" justifyContent="flex-end" gap="sm">
-          <Button isCompact variant="destructiveText" label={t('sync.unsent.discard')} onPress={confirmDiscard} />
+          <Button
+            isCompact
+            variant="destructiveText"
+            label={t('sync.unsent.discard')}
+            onPress={confirmDiscard}
+          />
           {isConflict(mutation) ? (
-            <Button isCompact label={t('sync.unsent.review')} onPress={() => reopenConflict(mutation.id)} />
+            <Button
+              isCompact
+              label={t('sync.unsent.review')}
+              onPress={() => reopenConflict(mutation.id)}
+            />
           ) : (
             <>
-              {hasForm && <Button isCompact variant="secondary" label={t('common.edit')} disabled={isReadOnly} onPress={() => router.push(`${ENTITY_CONFIGS[entity].path}/${record.id}/edit`)} />}
-              <Button isCompact label={t('common.retry')} onPress={() => retryMutation(mutation).catch(showErrorToast)} />
+              {hasForm && (
+                <Button
+                  isCompact
+                  variant="secondary"
+                  label={t('common.edit')}
+                  disabled={isReadOnly}
+                  onPress={() => router.push(`${ENTITY_CONFIGS[entity].path}/${record.id}/edit`)}
+                />
+              )}
+              <Button
+                isCompact
+                label={t('common.retry')}
+                onPress={() => retryMutation(mutation).catch(showErrorToast)}
+              />
             </>
           )}
         </XStack>

@@ -7,22 +7,23 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useUnsentMutations } from '@/hooks/useMutationQueue';
+import { useUnsentUploads } from '@/hooks/useUploads';
 
 function openUnsentEntries(): void {
   router.push('/unsent');
 }
 
-/** The offline banner above cached content. It also reports rejected mutations. */
+/** The offline banner above cached content. It also reports rejected entries. */
 export function SyncBanner(): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const mutations = useUnsentMutations();
-  const rejectedCount = mutations.filter(({ status }) => status === 'rejected').length;
+  const entries = [...useUnsentMutations(), ...useUnsentUploads()];
+  const rejectedCount = entries.filter(({ status }) => status !== 'pending').length;
 
   if (!isOnline) {
     const title =
-      mutations.length > 0
-        ? t('sync.offlineWithCount', { count: mutations.length })
+      entries.length > 0
+        ? t('sync.offlineWithCount', { count: entries.length })
         : t('common.offline');
     return <Banner icon={CloudOff} tone="amber" title={title} onPress={openUnsentEntries} />;
   }

@@ -21,9 +21,16 @@ export function UnsentEntriesNotice(): ReactNode {
     return null;
   }
   const amounts = summary.totals.flatMap(({ currency, income, expense }) =>
-    [income, -expense].filter((amount) => amount !== 0).map((amount) => formatMoney(amount, currency, { showPlusSign: true })),
+    [income, -expense]
+      .filter((amount) => amount !== 0)
+      .map((amount) => formatMoney(amount, currency, { showPlusSign: true })),
   );
   return (
-    <Banner icon={CloudOff} tone="amber" title={t('sync.signedOut.title', { count: summary.entryCount })} message={[amounts.join(' · '), t('sync.signedOut.message')].filter(Boolean).join('\n')} />
+    <Banner
+      icon={CloudOff}
+      tone="amber"
+      title={t('sync.signedOut.title', { count: summary.entryCount })}
+      message={[amounts.join(' · '), t('sync.signedOut.message')].filter(Boolean).join('\n')}
+    />
   );
 }

@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReadOnlyBanner } from '@/components/common/ReadOnlyBanner';
-import { PasskeyOffer } from '@/components/security/PasskeyOffer';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
+import { PasskeyOffer } from '@/components/security/PasskeyOffer';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { LatestTransactions } from '@/components/today/LatestTransactions';
 import { SetupChecklist } from '@/components/today/SetupChecklist';

@@ -2,6 +2,7 @@ export const entry = {
   title: 'New transaction',
   noteTitle: 'Add a note',
   operation: { prompt: 'What is it for?', placeholder: 'For example, Consultation' },
+  patient: { choose: 'Choose patient', optional: 'Optional', remove: 'Remove patient' },
   time: {
     title: 'Date and time',
     now: 'Now',

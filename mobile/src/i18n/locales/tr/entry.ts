@@ -2,6 +2,7 @@ export const entry = {
   title: 'Yeni işlem',
   noteTitle: 'Not ekleyin',
   operation: { prompt: 'Ne için?', placeholder: 'Örneğin Muayene' },
+  patient: { choose: 'Hasta seçin', optional: 'İsteğe bağlı', remove: 'Hastayı kaldır' },
   time: {
     title: 'Tarih ve saat',
     now: 'Şimdi',

@@ -17,6 +17,8 @@ export default function EditTransactionScreen(): ReactNode {
   }
   return (
     <EntryForm
+      transactionId={id}
+      photoCount={transaction.photo_count}
       initialValues={toEntryValues(transaction)}
       onSave={(fields) => enqueueUpdate('transaction', transaction, fields)}
     />
