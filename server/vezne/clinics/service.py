@@ -59,6 +59,7 @@ async def create_clinic(db_session: AsyncSession, body: ClinicRegistration) -> M
         email=body.email,
         role=MemberRole.ADMIN,
         locale=body.locale,
+        has_signed_in=True,
     )
     await insert_member(db_session, admin)
     await record_activity(db_session, admin, Action.CREATE, clinic)
