@@ -10,6 +10,7 @@ from vezne.auth.tokens import AccessClaims, RefreshClaims, decode_token, issue_t
 from vezne.base_model import get_current_time
 from vezne.database import set_claims
 from vezne.errors import UnauthorizedError
+from vezne.members.live_events import publish_invitation_change
 from vezne.members.models import Member, MemberRole
 from vezne.realtime.schemas import SessionEndedMessage
 from vezne.realtime.service import publish_messages
@@ -44,7 +45,9 @@ async def authenticate_member(
 async def start_session(
     db_session: AsyncSession, secret_key: str, member: Member, device_name: str | None
 ) -> TokenPair:
-    member.has_signed_in = True
+    if not member.has_signed_in:
+        member.has_signed_in = True
+        await publish_invitation_change(db_session, member)
     auth_session = AuthSession(
         clinic_id=member.clinic_id, member_id=member.id, device_name=device_name
     )

@@ -5,6 +5,7 @@ from email.utils import formatdate, make_msgid
 from typing import Protocol
 
 import aiosmtplib
+from email_validator import validate_email
 
 from vezne.errors import ErrorCode, UnavailableError
 from vezne.settings import Settings
@@ -26,6 +27,11 @@ class Mailer(Protocol):
         """Send mail, or raise UnavailableError with the code mail_unavailable."""
 
 
+def encode_address(address: str) -> str:
+    """Encode an internationalized domain as Punycode, which needs no SMTPUTF8 support."""
+    return validate_email(address, check_deliverability=False).ascii_email or address
+
+
 class SmtpMailer:
     def __init__(self, settings: Settings) -> None:
         self._settings = settings
@@ -33,10 +39,11 @@ class SmtpMailer:
     async def send(self, mail: Mail) -> None:
         settings = self._settings
         password = settings.smtp_password
+        recipient = encode_address(mail.recipient)
         try:
             await aiosmtplib.send(
-                self._build_message(mail),
-                recipients=[mail.recipient],
+                self._build_message(mail, recipient),
+                recipients=[recipient],
                 hostname=settings.smtp_host,
                 port=settings.smtp_port,
                 username=settings.smtp_username,
@@ -49,10 +56,11 @@ class SmtpMailer:
             logger.warning("SMTP delivery failed: %s", type(error).__name__)
             raise UnavailableError("SMTP delivery failed.", ErrorCode.MAIL_UNAVAILABLE) from error
 
-    def _build_message(self, mail: Mail) -> EmailMessage:
+    def _build_message(self, mail: Mail, recipient: str) -> EmailMessage:
         message = EmailMessage()
         message["From"] = self._settings.mail_from
-        message["To"] = mail.recipient
+        # The header parser decodes "=?" as an RFC 2047 word, which can contain a line break.
+        message["To"] = "undisclosed-recipients:;" if "=?" in recipient else recipient
         message["Subject"] = mail.subject
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=self._settings.public_url.host)

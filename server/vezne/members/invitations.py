@@ -5,13 +5,11 @@ from uuid import UUID
 from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from vezne.activity.models import Action, Entity
 from vezne.database import run_after_commit
 from vezne.errors import UnavailableError
 from vezne.mail.templates import build_invitation_mail
+from vezne.members.live_events import publish_invitation_change
 from vezne.members.models import Member
-from vezne.realtime.schemas import ActivityMessage
-from vezne.realtime.service import publish_messages
 from vezne.records import get_record
 from vezne.resources import Resources
 
@@ -19,18 +17,10 @@ from vezne.resources import Resources
 async def set_invitation_failed(
     db_session: AsyncSession, member: Member, *, has_failed: bool
 ) -> None:
-    """Store the flag and make the administrators' phones refetch the member."""
     await db_session.execute(
         update(Member).where(Member.id == member.id).values(invitation_failed=has_failed)
     )
-    message = ActivityMessage(
-        clinic_id=member.clinic_id,
-        admin_only=True,
-        action=Action.UPDATE,
-        entity=Entity.MEMBER,
-        entity_id=member.id,
-    )
-    await publish_messages(db_session, message)
+    await publish_invitation_change(db_session, member)
 
 
 def send_invitation_after_commit(
