@@ -37,7 +37,7 @@ export const more = {
     currencies: 'Currencies',
     currenciesHint:
       'A currency that is off can’t be picked for new entries. Its records and totals stay.',
-    defaultCurrencyCaption: '{{currency}} · Default',
+    defaultBadge: 'Default',
     defaultCurrencyHint: 'New entries start in this currency.',
     adminOnly: 'Only an administrator can change these settings.',
     saved: 'Clinic settings saved',
@@ -46,8 +46,7 @@ export const more = {
     label: 'Time zone',
     hint: 'It’s {{time}} there now. Days, reports and the calendar follow this clock on every phone.',
     search: 'City or country',
-    suggested: 'Suggested',
-    moreResults: 'Keep typing to see other places.',
+    moreResults: 'Search by city or country to see other places.',
     noResults: {
       title: 'No place found',
       message: 'Try the name of the country, or of its largest city.',
@@ -56,9 +55,7 @@ export const more = {
   conflict: {
     title: 'A teammate changed this too',
     message: 'Choose which version to keep. Your other changes are saved either way.',
-    storedVersion: 'Their version',
-    localVersion: 'Your version',
-    keepStored: 'Keep theirs',
-    keepLocal: 'Keep mine',
+    stored: { title: 'Their version', keep: 'Keep theirs' },
+    local: { title: 'Your version', keep: 'Keep mine' },
   },
 };

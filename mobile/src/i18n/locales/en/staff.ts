@@ -5,6 +5,7 @@ export const staff = {
   email: 'E-mail',
   role: 'Role',
   status: 'Status',
+  access: 'Access',
   groups: {
     admin: 'Administrators',
     assistant: 'Assistants',

@@ -37,7 +37,7 @@ export const more = {
     currencies: 'Para birimleri',
     currenciesHint:
       'Kapalı para birimi yeni kayıtlarda seçilemez. Eski kayıtları ve toplamları durur.',
-    defaultCurrencyCaption: '{{currency}} · Varsayılan',
+    defaultBadge: 'Varsayılan',
     defaultCurrencyHint: 'Yeni kayıtlar bu para birimiyle açılır.',
     adminOnly: 'Bu ayarları yalnızca yöneticiler değiştirebilir.',
     saved: 'Klinik ayarları kaydedildi',
@@ -46,8 +46,7 @@ export const more = {
     label: 'Saat dilimi',
     hint: 'Orada saat şu an {{time}}. Günler, raporlar ve takvim her telefonda bu saate uyar.',
     search: 'Şehir ya da ülke',
-    suggested: 'Önerilenler',
-    moreResults: 'Diğer yerleri görmek için yazmaya devam edin.',
+    moreResults: 'Diğer yerler için şehir ya da ülke adını yazın.',
     noResults: {
       title: 'Böyle bir yer bulunamadı',
       message: 'Ülkenin ya da en büyük şehrinin adını deneyin.',
@@ -56,9 +55,7 @@ export const more = {
   conflict: {
     title: 'Bunu bir ekip arkadaşınız da değiştirdi',
     message: 'Hangisinin kalacağını seçin. Diğer değişiklikleriniz her durumda kaydedilir.',
-    storedVersion: 'Onun girdiği',
-    localVersion: 'Sizin girdiğiniz',
-    keepStored: 'Onunki kalsın',
-    keepLocal: 'Benimki kalsın',
+    stored: { title: 'Onun girdiği', keep: 'Onunki kalsın' },
+    local: { title: 'Sizin girdiğiniz', keep: 'Benimki kalsın' },
   },
 };

@@ -5,6 +5,7 @@ export const staff = {
   email: 'E-posta',
   role: 'Rol',
   status: 'Durum',
+  access: 'Erişim',
   groups: { admin: 'Yöneticiler', assistant: 'Asistanlar', deactivated: 'Erişimi kapatılanlar' },
   statuses: {
     active: 'Etkin',

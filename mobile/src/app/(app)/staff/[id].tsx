@@ -1,0 +1,79 @@
+import { YStack } from '@tamagui/stacks';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import IdCard from 'lucide-react-native/icons/id-card';
+import Mail from 'lucide-react-native/icons/mail';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AdminWriteBanner } from '@/components/common/AdminWriteBanner';
+import { RecordFallbackScreen } from '@/components/common/QueryFallback';
+import { SignOutMemberButton } from '@/components/security/SignOutMemberButton';
+import { MemberActions } from '@/components/staff/MemberActions';
+import { MemberStatusBanner } from '@/components/staff/MemberStatus';
+import { RetryInvitationButton } from '@/components/staff/RetryInvitationButton';
+import { Avatar } from '@/components/ui/Avatar';
+import { RowGroup } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { StackHeader } from '@/components/ui/Header';
+import { openExternalUrl } from '@/components/ui/navigation';
+import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useMe } from '@/hooks/useMe';
+import { useMembers } from '@/hooks/useMembers';
+import { getMemberStatus, listStaff } from '@/utils/staff';
+
+export default function MemberScreen(): ReactNode {
+  const { t } = useTranslation();
+  const me = useMe();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useMembers();
+  const member = listStaff(query.data ?? []).find((candidate) => candidate.id === id);
+  if (!me.isAdmin) {
+    return <Redirect href="/staff" />;
+  }
+  if (!member) {
+    return <RecordFallbackScreen title={t('staff.memberTitle')} query={query} />;
+  }
+  const status = getMemberStatus(member);
+  return (
+    <Screen>
+      <StackHeader title={t('staff.memberTitle')} />
+      <ScreenScrollView onRefresh={query.refetch}>
+        <AdminWriteBanner />
+        <YStack alignItems="center" gap="md" paddingVertical="sm">
+          <Avatar name={member.name} size={88} />
+          <Text role="heading" variant="heading" align="center">
+            {member.name}
+          </Text>
+        </YStack>
+        <MemberStatusBanner member={member} />
+        {status === 'invitationFailed' && <RetryInvitationButton member={member} />}
+        <RowGroup>
+          {member.email !== null && (
+            <DetailRow
+              icon={Mail}
+              label={t('staff.email')}
+              value={member.email}
+              onPress={() => openExternalUrl(`mailto:${member.email}`)}
+            />
+          )}
+          <DetailRow
+            icon={IdCard}
+            label={t('staff.role')}
+            value={t(`common.roles.${member.role}`)}
+          />
+          <DetailRow
+            icon={CircleDot}
+            label={t('staff.status')}
+            value={t(`staff.statuses.${status}`)}
+          />
+        </RowGroup>
+        <MemberActions member={member} />
+        {status === 'active' && member.id !== me.member.id && (
+          <SignOutMemberButton member={member} />
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
