@@ -1,14 +1,13 @@
-import { Image } from 'expo-image';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Circle } from '@/components/ui/IconCircle';
 import { Touchable } from '@/components/ui/Touchable';
 import type { PhotoDraft } from '@/sync/upload';
 
+import { DraftThumbnail } from './Thumbnail';
 import { Tile, TileGrid } from './Tile';
 
 export interface DraftGridProps {
@@ -25,7 +24,7 @@ export function DraftGrid({ value, onChange, children }: DraftGridProps): ReactN
     <TileGrid>
       {value.map((draft, index) => (
         <Tile key={draft.id}>
-          <Image alt="" source={draft.uri} cachePolicy="memory" style={StyleSheet.absoluteFill} />
+          <DraftThumbnail draft={draft} />
           <Touchable
             aria-label={t('photos.removeDraft', { position: index + 1 })}
             position="absolute"

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { useThumbnailSource } from '@/hooks/usePhotoSources';
 import type { Photo } from '@/sync/photoOverlay';
+import type { PhotoDraft } from '@/sync/upload';
 
 export interface ThumbnailProps {
   photo: Photo;
@@ -20,9 +21,16 @@ export function Thumbnail({ photo }: ThumbnailProps): ReactNode {
       <Image
         {...useThumbnailSource(photo)}
         recyclingKey={photo.id}
-        draggable={false}
         style={StyleSheet.absoluteFill}
       />
     </YStack>
   );
+}
+
+export interface DraftThumbnailProps {
+  draft: PhotoDraft;
+}
+
+export function DraftThumbnail({ draft }: DraftThumbnailProps): ReactNode {
+  return <Image alt="" source={draft.uri} cachePolicy="memory" style={StyleSheet.absoluteFill} />;
 }

@@ -5,7 +5,7 @@ import { Children, isValidElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { space } from '@/theme/metrics';
 
 export const TILE_LAYOUT = {
@@ -26,12 +26,14 @@ export interface TileGridProps {
 }
 
 export function TileGrid({ columnCount = 4, children }: TileGridProps): ReactNode {
+  // Just under 100% in total, so that a rounding error never wraps the last column.
+  const widthPercent = 99.99 / columnCount;
   return (
     <XStack flexWrap="wrap" margin={-space.xs}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((tile) => (
-          <YStack key={tile.key} width={`${Math.floor(10_000 / columnCount) / 100}%`} padding="xs">
+          <YStack key={tile.key} width={`${widthPercent}%`} padding="xs">
             {tile}
           </YStack>
         ))}
@@ -39,16 +41,41 @@ export function TileGrid({ columnCount = 4, children }: TileGridProps): ReactNod
   );
 }
 
-export interface AddPhotoTileProps {
-  onPress: () => void;
-  disabled?: boolean;
-}
+export type AddPhotoTileProps = Pick<TouchableProps, 'onPress' | 'disabled'>;
 
 export function AddPhotoTile(props: AddPhotoTileProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Touchable {...TILE_LAYOUT} {...props} aria-label={t('photos.add')} backgroundColor="blueTint">
       <Icon icon={Camera} color="blue" size={22} />
+    </Touchable>
+  );
+}
+
+export const STRIP_TILE_SIZE = 52;
+
+export interface StripTileProps extends Pick<TouchableProps, 'onPress' | 'disabled'> {
+  label: string;
+  isSelected: boolean;
+  children: ReactNode;
+}
+
+/** A small tile in the row under the viewfinder or the viewer. */
+export function StripTile({ label, isSelected, children, ...props }: StripTileProps): ReactNode {
+  return (
+    <Touchable
+      {...props}
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      width={STRIP_TILE_SIZE}
+      height={STRIP_TILE_SIZE}
+      padding={2}
+      borderWidth={2}
+      borderRadius={12}
+      borderColor={isSelected ? 'onMedia' : 'transparent'}
+    >
+      <Tile borderRadius={8}>{children}</Tile>
     </Touchable>
   );
 }

@@ -21,6 +21,10 @@ export function getCameraRequest(): CameraRequest | null {
   return cameraRequest;
 }
 
+export function clearCameraRequest(): void {
+  cameraRequest = null;
+}
+
 export function openViewer(scope: PhotoScope, photoId: string): void {
   router.navigate({ pathname: '/photos/[id]', params: { ...scope, id: photoId } });
 }

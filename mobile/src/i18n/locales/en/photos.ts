@@ -80,6 +80,7 @@ export const photos = {
     shutter: 'Take photo',
     switchCamera: 'Switch camera',
     flash: { off: 'Flash off', auto: 'Flash automatic', on: 'Flash on' },
+    autoFlashSymbol: 'A',
     reviewShot: 'Review photo {{position}}',
     retake: 'Retake',
     keep: 'Keep',

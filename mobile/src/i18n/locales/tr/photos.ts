@@ -80,6 +80,7 @@ export const photos = {
     shutter: 'Fotoğraf çek',
     switchCamera: 'Kamerayı çevir',
     flash: { off: 'Flaş kapalı', auto: 'Flaş otomatik', on: 'Flaş açık' },
+    autoFlashSymbol: 'A',
     reviewShot: '{{position}}. fotoğrafı incele',
     retake: 'Yeniden çek',
     keep: 'Kalsın',
