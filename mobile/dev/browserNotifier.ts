@@ -1,39 +1,11 @@
-/** The system tray of the browser preview. End-to-end tests use its values in localStorage. */
-import type {
-  NotificationPermission,
-  NotificationTarget,
-  Notifier,
-  SystemNotification,
-} from '@/services/notifier';
+/** The system tray of the browser preview. */
+import type { Notifier, SystemNotification } from '@/services/notifier';
 
 import './browserNotifier.css';
+import { readState, updateState } from './browserNotifierState';
 
 const BANNER_DURATION_MS = 5_000;
 const SCHEDULE_POLL_MS = 500;
-
-export interface BrowserNotifierState {
-  permission: NotificationPermission;
-  /** Unlike a phone's tray, this keeps a repeated identifier twice, so that tests detect it. */
-  shown: SystemNotification[];
-  scheduled: (SystemNotification & { epochMs: number })[];
-  /** A tap that no subscriber has received, such as the one that launches the app. */
-  pendingTap: NotificationTarget | null;
-}
-
-const INITIAL_STATE: BrowserNotifierState = {
-  permission: { status: 'requestable', allowsExactAlarms: true },
-  shown: [],
-  scheduled: [],
-  pendingTap: null,
-};
-
-function readState(): BrowserNotifierState {
-  return { ...INITIAL_STATE, ...JSON.parse(localStorage.getItem('dev.notifier') ?? '{}') };
-}
-
-function updateState(changes: Partial<BrowserNotifierState>): void {
-  localStorage.setItem('dev.notifier', JSON.stringify({ ...readState(), ...changes }));
-}
 
 function showBanner({ title, body, target }: SystemNotification): void {
   const banner = document.createElement('div');
