@@ -5,7 +5,7 @@ from sqlalchemy import Index, Text, select
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
 from vezne.base_model import ClinicRecord, build_foreign_key, get_current_time
-from vezne.patients.search import build_patient_search_text
+from vezne.patients.search import build_digit_search_text, build_name_search_text
 from vezne.photos.models import PhotoOwnerType, select_photo_count
 
 
@@ -13,17 +13,19 @@ class Patient(ClinicRecord):
     __tablename__ = "patients"
     __table_args__ = (
         build_foreign_key("created_by", "members"),
-        Index(None, "clinic_id", "full_name", "id", postgresql_include=["search_text"]),
+        Index(None, "clinic_id", "full_name", "id", postgresql_include=["search_text", "search_digits", "last_active_at"]),
         Index(None, "clinic_id", "last_active_at", "id"),
     )
 
+    # Derived; see update_search_text. They come first because a scan decodes columns in order.
+    search_text: Mapped[str]
+    search_digits: Mapped[str]
     full_name: Mapped[str] = mapped_column(Text(collation="tr-x-icu"))
     phone: Mapped[str | None]
     email: Mapped[str | None]
     country: Mapped[str | None]
     birth_date: Mapped[date | None]
     clinical_notes: Mapped[str] = mapped_column(default="")
-    search_text: Mapped[str]
     # When the patient was last edited or linked to a transaction, appointment or charge.
     last_active_at: Mapped[datetime] = mapped_column(default=get_current_time)
     created_by: Mapped[UUID]
@@ -37,7 +39,8 @@ class Patient(ClinicRecord):
 
     def update_search_text(self) -> None:
         """Call after setting full_name or phone."""
-        self.search_text = build_patient_search_text(self.full_name, self.phone)
+        self.search_text = build_name_search_text(self.full_name)
+        self.search_digits = build_digit_search_text(self.full_name, self.phone)
 
 
 class PatientLinkedRecord(ClinicRecord):

@@ -1,10 +1,12 @@
 """The paginated list of patients, and the changes that keep a phone's offline index current."""
 
+import re
 from uuid import UUID
 
 from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from vezne.activity.models import Action, ActivityEvent, Entity
 from vezne.base_schema import Instant, Name
@@ -12,8 +14,9 @@ from vezne.charges.models import Charge
 from vezne.pagination import Keyset, Page, fetch_page
 from vezne.patients.models import Patient
 from vezne.patients.schemas import PatientChanges, PatientFilters, PatientOrder, PatientRead
-from vezne.patients.search import parse_patient_query
+from vezne.patients.search import list_digit_conditions, list_name_conditions
 
+MANY_MATCHES_COUNT = 200
 MAX_CHANGED_PATIENTS = 200
 
 KEYSETS = {
@@ -29,10 +32,17 @@ SELECT_REVISION = select(ActivityEvent.id).order_by(ActivityEvent.id.desc()).lim
 SELECT_PATIENT_COUNT = select(func.count()).select_from(Patient)
 
 
+def contains_any(column: InstrumentedAttribute[str], texts: list[str]) -> ColumnElement[bool]:
+    # column.contains would concatenate the pattern in SQL, which a generic plan repeats per row.
+    escaped_texts = [re.sub(r"[%_\\]", r"\\\g<0>", text) for text in texts]
+    return or_(*(column.like(f"%{text}%") for text in escaped_texts))
+
+
 def build_conditions(filters: PatientFilters) -> list[ColumnElement[bool]]:
+    query = filters.q or ""
     conditions = [
-        or_(*(Patient.search_text.contains(text, autoescape=True) for text in alternatives))
-        for alternatives in parse_patient_query(filters.q or "")
+        *(contains_any(Patient.search_text, texts) for texts in list_name_conditions(query)),
+        *(contains_any(Patient.search_digits, texts) for texts in list_digit_conditions(query)),
     ]
     if filters.balance_due:
         conditions.append(Patient.id.in_(SELECT_DEBTOR_IDS))
@@ -40,16 +50,18 @@ def build_conditions(filters: PatientFilters) -> list[ColumnElement[bool]]:
 
 
 async def list_patients(db_session: AsyncSession, filters: PatientFilters) -> Page[PatientRead]:
-    keyset = KEYSETS[filters.order]
-    query = select(Patient)
-    if conditions := build_conditions(filters):
-        # Ids are read first, so that a search scans the name index and not the table.
-        id_query = keyset.apply_order(select(Patient.id).where(*conditions), filters.cursor)
-        patient_ids = (await db_session.scalars(id_query.limit(filters.limit + 1))).all()
+    conditions = build_conditions(filters)
+    if conditions:
+        # Few matches are found fastest by an unordered scan for ids. Many are found fastest by
+        # reading in the page's order, which stops when the page is full.
+        id_query = select(Patient.id).where(*conditions).limit(MANY_MATCHES_COUNT)
+        patient_ids = (await db_session.scalars(id_query)).all()
         if not patient_ids:
             return Page(items=[], next_cursor=None)
-        query = query.where(Patient.id.in_(patient_ids))
-    return await fetch_page(db_session, query, keyset, filters, PatientRead)
+        if len(patient_ids) < MANY_MATCHES_COUNT:
+            conditions = [Patient.id.in_(patient_ids)]
+    query = select(Patient).where(*conditions)
+    return await fetch_page(db_session, query, KEYSETS[filters.order], filters, PatientRead)
 
 
 async def list_changed_patients(db_session: AsyncSession, since_revision: int) -> list[PatientRead]:

@@ -4,11 +4,13 @@ Folded text has no upper-case letter, so the upper-case tokens here match only e
 """
 
 import re
+from itertools import filterfalse
 
 from vezne.search import build_search_text, fold_text, split_search_terms, transliterate_text
 
-# A btree entry holds 2,704 bytes, and full_name, in the same entry, takes up to 800.
-MAX_SEARCH_TEXT_BYTES = 1_800
+# Both texts share a btree entry of at most 2,704 bytes with full_name, which takes up to 800.
+MAX_NAME_TEXT_BYTES = 1_400
+MAX_DIGIT_TEXT_BYTES = 400
 
 PHONE_TERM = re.compile(r"[0-9+()./-]+")
 # E.164 calling codes are prefix-free: 1, 7, the two-digit codes listed here, else three digits.
@@ -35,15 +37,6 @@ def list_phone_tokens(digits: str) -> list[str]:
     return [f"{UNKNOWN_CALLING_CODE}{national_number}", f"0{national_number}"] if digits else []
 
 
-def list_phone_alternatives(digits: str) -> list[str]:
-    """A number searched with its calling code also matches one that is stored without it."""
-    if match := INTERNATIONAL_NUMBER.fullmatch(digits):
-        calling_code, national_number = match.groups()
-        prefixes = (f"00{calling_code}", UNKNOWN_CALLING_CODE)
-        return list(dict.fromkeys([digits, *(prefix + national_number for prefix in prefixes)]))
-    return [digits]
-
-
 def list_consonant_tokens(words: list[str]) -> list[str]:
     """Return a whole-word token of each word's consonants: " MHMD " for Muhammad and محمد."""
     tokens = []
@@ -54,22 +47,36 @@ def list_consonant_tokens(words: list[str]) -> list[str]:
     return tokens
 
 
-def build_patient_search_text(full_name: str, phone: str | None) -> str:
+def truncate_to_bytes(text: str, byte_count: int) -> str:
+    return text.encode()[:byte_count].decode(errors="ignore")
+
+
+def build_name_search_text(full_name: str) -> str:
     abjad_words = [word for word in fold_text(full_name).split() if ABJAD_LETTER.search(word)]
-    tokens = [
-        *list_phone_tokens(extract_digits(phone or "")),
-        build_search_text(full_name, extract_digits(full_name)),
-        *list_consonant_tokens(abjad_words),
-    ]
-    search_text = " ".join(dict.fromkeys(tokens))
-    return search_text.encode()[:MAX_SEARCH_TEXT_BYTES].decode(errors="ignore")
+    search_text = "".join([build_search_text(full_name), *list_consonant_tokens(abjad_words)])
+    return truncate_to_bytes(search_text, MAX_NAME_TEXT_BYTES)
 
 
-def parse_patient_query(query: str) -> list[list[str]]:
-    """A patient matches query if their search text contains one string of each returned list."""
-    terms = split_search_terms(query)
-    name_terms = [term for term in dict.fromkeys(terms) if not PHONE_TERM.fullmatch(term)]
-    conditions = [[term, *list_consonant_tokens([term])] for term in name_terms]
-    if digits := extract_digits("".join(filter(PHONE_TERM.fullmatch, terms))):
-        conditions.append(list_phone_alternatives(digits))
-    return conditions
+def build_digit_search_text(full_name: str, phone: str | None) -> str:
+    """Digits in a name, such as a file number, are searched like those of a phone."""
+    tokens = [*list_phone_tokens(extract_digits(phone or "")), extract_digits(full_name)]
+    return truncate_to_bytes(" ".join(dict.fromkeys(tokens)), MAX_DIGIT_TEXT_BYTES)
+
+
+def list_name_conditions(query: str) -> list[list[str]]:
+    """A name's search text must contain one string of each returned list."""
+    terms = dict.fromkeys(filterfalse(PHONE_TERM.fullmatch, split_search_terms(query)))
+    return [[term, *list_consonant_tokens([term])] for term in terms]
+
+
+def list_digit_conditions(query: str) -> list[list[str]]:
+    """Like list_name_conditions. All the numeric terms of query form one run of digits."""
+    digits = extract_digits("".join(filter(PHONE_TERM.fullmatch, split_search_terms(query))))
+    national_number, alternatives = digits, [digits]
+    if match := INTERNATIONAL_NUMBER.fullmatch(digits):
+        calling_code, national_number = match.groups()
+        # A number searched with its calling code also matches one that is stored without it.
+        prefixes = (f"00{calling_code}", UNKNOWN_CALLING_CODE)
+        alternatives += [prefix + national_number for prefix in prefixes]
+    # The first condition follows from the second, but rejects a row in half the time.
+    return [[national_number.lstrip("0")], alternatives] if digits else []
