@@ -4,6 +4,7 @@ import { deletePatient } from '@/api/generated/api';
 import type { PatientFields } from '@/api/generated/api.schemas';
 import { enqueueCreate, mutationQueue } from '@/sync/mutationQueue';
 import { evictPatient } from '@/sync/patientIndex';
+import { discardPatientUploads } from '@/sync/uploadQueue';
 
 import { useMe } from './useMe';
 import { useOnlineWrite } from './useOnlineWrite';
@@ -30,6 +31,7 @@ export function useDeletePatient(): UseMutationResult<void, Error, string> {
   return useOnlineWrite('patient', async (patientId: string, options) => {
     await deletePatient(patientId, options);
     await mutationQueue.removeItems(({ record }) => record.id === patientId);
+    await discardPatientUploads(patientId);
     await evictPatient(patientId);
   });
 }

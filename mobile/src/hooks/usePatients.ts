@@ -10,6 +10,8 @@ import type { IndexedPatient } from '@/utils/patientIndexRows';
 import { useOverlay } from './useMutationQueue';
 import { type RecordResult, useRecord } from './useRecord';
 
+const RECENT_COUNTRY_COUNT = 6;
+
 export type Patient = Overlaid<IndexedPatient>;
 
 export function usePatient(patientId: string): RecordResult<IndexedPatient> {
@@ -27,4 +29,10 @@ export function usePatientCount(): number | undefined {
   const index = useQuery(patientIndexOptions).data;
   const rows = useOverlay('patient', index);
   return index && index.patientCount + rows.length - index.value.length;
+}
+
+/** The countries of the most recently active patients. */
+export function useRecentCountries(): string[] {
+  const rows = useQuery(patientIndexOptions).data?.value ?? [];
+  return [...new Set(rows.flatMap(({ country }) => country ?? []))].slice(0, RECENT_COUNTRY_COUNT);
 }

@@ -6,6 +6,7 @@ import type { PatientRead } from '@/api/generated/api.schemas';
 import { fetchAllPages } from '@/api/pagination';
 import { queryClient } from '@/api/queryClient';
 import type { MemberStorage } from '@/services/memberStorage';
+import { getServices } from '@/services/registry';
 import {
   applyPatientChanges,
   fitToStorage,
@@ -60,6 +61,8 @@ export async function evictPatient(patientId: string): Promise<void> {
   await mutationQueue.removeItems(
     (mutation) => mutation.record.id === patientId && !isUnsent(mutation),
   );
+  // expo-image cannot evict a single image.
+  await getServices().photoStore.clearImageCache();
 }
 
 async function downloadRows(): Promise<IndexedPatient[]> {

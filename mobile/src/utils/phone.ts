@@ -26,8 +26,12 @@ export function formatPhone(phone: string): string {
   return number?.formatInternational() ?? phone;
 }
 
-/** Return the first number in phone, as a tel: or sms: URL needs it, or null if there is none. */
-export function getDialString(phone: string): string | null {
-  const match = /\+?[\s(]*\d[\d\s().-]*/.exec(foldText(phone));
-  return match && match[0].replace(/[^\d+]/g, '');
+/** Return the first number in phone, as a tel: or sms: URL needs it, or '' if there is none. */
+export function getDialString(phone: string): string {
+  const [firstNumber = ''] = /\+?[\s(]*\d[\d\s().-]*/.exec(foldText(phone)) ?? [];
+  return firstNumber.replace(/[^\d+]/g, '');
+}
+
+export function buildWhatsAppUrl(internationalPhone: string): string {
+  return `whatsapp://send?phone=${internationalPhone.replace('+', '')}`;
 }

@@ -96,6 +96,7 @@ function PickerContent({ onSelect }: Pick<PickerListProps, 'onSelect'>): ReactNo
     <>
       <SearchField
         placeholder={t('patients.searchPlaceholder')}
+        autoCapitalize="words"
         value={searchQuery}
         onChange={setSearchQuery}
         backgroundColor="surfaceInset"

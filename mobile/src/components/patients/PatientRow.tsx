@@ -9,6 +9,7 @@ import { ROW_LAYOUT } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Patient } from '@/hooks/usePatients';
+import { useQueuedPhotoCount } from '@/hooks/useUploads';
 import { getCountryName } from '@/i18n/countries';
 import { useFormat } from '@/i18n/useFormat';
 import { formatPhone } from '@/utils/phone';
@@ -20,6 +21,7 @@ export interface PatientRowProps {
 
 export function PatientRow({ patient, onSelect }: PatientRowProps): ReactNode {
   const { locale } = useFormat();
+  const queuedPhotoCount = useQueuedPhotoCount(patient.id);
   const { country, phone, syncStatus } = patient;
   const details = [country && getCountryName(country, locale), phone && formatPhone(phone)]
     .filter(Boolean)
@@ -34,7 +36,7 @@ export function PatientRow({ patient, onSelect }: PatientRowProps): ReactNode {
           </Text>
           <AttachmentIndicators
             hasNote={Boolean(patient.clinical_notes || patient.areNotesOmitted)}
-            photoCount={patient.photo_count}
+            photoCount={patient.photo_count + queuedPhotoCount}
           />
         </XStack>
         {syncStatus && <SyncBadge status={syncStatus} />}

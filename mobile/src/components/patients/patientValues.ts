@@ -1,4 +1,5 @@
 import type { PatientFields, PatientRead } from '@/api/generated/api.schemas';
+import type { PhotoDraft } from '@/sync/upload';
 import type { ClinicDate } from '@/utils/clinicTime';
 import { listChangedFields, pickFields } from '@/utils/objects';
 import { splitNameAndPhone } from '@/utils/patientSearch';
@@ -13,12 +14,13 @@ export interface PatientValues {
   country: string | null;
   birth_date: ClinicDate | null;
   clinical_notes: string;
+  photos: PhotoDraft[];
 }
 
 /** The values of a new patient's form, prefilled with the search that did not find them. */
 export function buildNewPatientValues(searchQuery = ''): PatientValues {
   const { name, phone } = splitNameAndPhone(searchQuery);
-  return { full_name: name, phone, email: '', country: null, birth_date: null, clinical_notes: '' };
+  return { full_name: name, phone, email: '', country: null, birth_date: null, clinical_notes: '', photos: [] };
 }
 
 export function toPatientValues(patient: PatientRead): PatientValues {
@@ -29,6 +31,7 @@ export function toPatientValues(patient: PatientRead): PatientValues {
     country: patient.country,
     birth_date: patient.birth_date,
     clinical_notes: patient.clinical_notes,
+    photos: [],
   };
 }
 

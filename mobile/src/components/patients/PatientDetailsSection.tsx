@@ -1,0 +1,46 @@
+import Cake from 'lucide-react-native/icons/cake';
+import Mail from 'lucide-react-native/icons/mail';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { Section } from '@/components/ui/Section';
+import { useClinicTime } from '@/hooks/useClinicTime';
+import { useMemberNames } from '@/hooks/useMembers';
+import type { Patient } from '@/hooks/usePatients';
+import { useFormat } from '@/i18n/useFormat';
+
+export interface PatientDetailsSectionProps {
+  patient: Patient;
+}
+
+/** The fields that the header has no room for. */
+export function PatientDetailsSection({ patient }: PatientDetailsSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const { formatShortDate } = useClinicTime();
+  const { getByline } = useMemberNames();
+  return (
+    <Section title={t('patients.card.details')}>
+      <RowGroup>
+        {patient.email !== null && (
+          <DetailRow icon={Mail} label={t('patients.card.email')} value={patient.email} />
+        )}
+        {patient.birth_date !== null && (
+          <DetailRow
+            icon={Cake}
+            label={t('patients.fields.birth_date')}
+            value={formatDate(patient.birth_date, 'dayMonthYear')}
+          />
+        )}
+        <DetailRow
+          icon={UserRoundPlus}
+          label={t('patients.card.added')}
+          value={`${formatShortDate(patient.created_at)} · ${getByline(patient.created_by)}`}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
