@@ -1,5 +1,5 @@
 from tests.factories import create_patient, create_transaction
-from tests.photos.support import upload_photo
+from tests.photos.support import create_photo
 
 
 async def get_changes(client, **params):
@@ -45,7 +45,7 @@ async def test_an_upload_changes_photo_count(admin_client):
     patient = await create_patient(admin_client)
     revision = await get_revision(admin_client)
 
-    await upload_photo(admin_client, "patient", patient["id"])
+    await create_photo(admin_client, "patient", patient)
 
     [changed_patient] = await list_changed_patients(admin_client, revision)
     assert changed_patient["photo_count"] == 1

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.factories import create_appointment, create_charge, create_patient, create_transaction
-from tests.photos.support import upload_photo
+from tests.photos.support import create_photo
 
 PERSONAL_DATA_PATTERN = "jonas|weber|15100000000|flies home|second visit"
 
@@ -21,9 +21,9 @@ async def patient_path(admin_client, assistant_client):
     charge = await create_charge(assistant_client, patient["id"], currency="TRY")
     await create_transaction(assistant_client, patient_id=patient["id"], charge_id=charge["id"])
     appointment = await create_appointment(assistant_client, patient_id=patient["id"])
-    await upload_photo(assistant_client, "patient", patient["id"])
-    await upload_photo(assistant_client, "appointment", appointment["id"])
-    await upload_photo(assistant_client, "charge", charge["id"])
+    await create_photo(assistant_client, "patient", patient)
+    await create_photo(assistant_client, "appointment", appointment)
+    await create_photo(assistant_client, "charge", charge)
     return path
 
 
@@ -71,7 +71,7 @@ async def test_photo_files_are_erased(admin_client, settings, patient_path):
 
 async def test_a_payments_photo_and_thumbnail_stay(admin_client, settings, patient_path):
     [transaction] = await admin_client.list_items("/transactions")
-    await upload_photo(admin_client, "transaction", transaction["id"])
+    await create_photo(admin_client, "transaction", transaction)
 
     await admin_client.delete(patient_path)
 

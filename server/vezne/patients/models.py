@@ -13,7 +13,13 @@ class Patient(ClinicRecord):
     __tablename__ = "patients"
     __table_args__ = (
         build_foreign_key("created_by", "members"),
-        Index(None, "clinic_id", "full_name", "id", postgresql_include=["search_text", "search_digits", "last_active_at"]),
+        Index(
+            None,
+            "clinic_id",
+            "full_name",
+            "id",
+            postgresql_include=["search_text", "search_digits", "last_active_at"],
+        ),
         Index(None, "clinic_id", "last_active_at", "id"),
     )
 

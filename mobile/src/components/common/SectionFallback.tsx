@@ -1,41 +1,43 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { RowGroup } from '@/components/ui/Card';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { Row } from '@/components/ui/Row';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { Text } from '@/components/ui/Text';
 
 import type { QueryFallbackProps } from './QueryFallback';
 
-export interface SectionMessageProps {
-  text: string;
-}
+export type SectionFallbackProps = Pick<QueryFallbackProps, 'query'>;
 
-/** One line in place of a section's content. */
-export function SectionMessage({ text }: SectionMessageProps): ReactNode {
-  return (
-    <Card>
-      <Text color="textSecondary">{text}</Text>
-    </Card>
-  );
-}
-
-/** Like QueryFallback, but small enough for one of several sections on a screen. */
-export function SectionFallback({ query }: Pick<QueryFallbackProps, 'query'>): ReactNode {
+/** Like QueryFallback, but one row high, for a screen with several sections. */
+export function SectionFallback({ query }: SectionFallbackProps): ReactNode {
   const { t } = useTranslation();
   if (query.fetchStatus === 'paused') {
-    return <SectionMessage text={t('errors.notCached.title')} />;
+    return (
+      <RowGroup>
+        <Row
+          title={t('errors.notCached.title')}
+          leading={<IconCircle icon={CloudOff} tone="slate" />}
+        />
+      </RowGroup>
+    );
   }
   if (query.error) {
     return (
-      <Card flexDirection="row" alignItems="center" paddingVertical="xs" paddingRight="xs">
-        <Text flex={1} color="textSecondary">
-          {t('errors.loadFailed')}
-        </Text>
-        <Button isCompact variant="text" label={t('common.tryAgain')} onPress={query.refetch} />
-      </Card>
+      <RowGroup>
+        <Row
+          title={t('errors.loadFailed')}
+          leading={<IconCircle icon={TriangleAlert} tone="red" />}
+          trailing={
+            <Button isCompact variant="text" label={t('common.retry')} onPress={query.refetch} />
+          }
+        />
+      </RowGroup>
     );
   }
-  return <SkeletonRows rowCount={2} />;
+  return <SkeletonRows rowCount={1} />;
 }

@@ -1,12 +1,15 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_LENGTHS } from '@/api/generated/limits';
-import { SectionFallback, SectionMessage } from '@/components/common/SectionFallback';
+import { SectionFallback } from '@/components/common/SectionFallback';
 import { NoteEditorSheet } from '@/components/notes/NoteEditorSheet';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { Card, RowGroup } from '@/components/ui/Card';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useMe } from '@/hooks/useMe';
@@ -52,6 +55,7 @@ export function ClinicalNotesSection({ patient, query }: ClinicalNotesSectionPro
   const [isEditing, setIsEditing] = useState(false);
   const title = t('patients.fields.clinical_notes');
   const notes = patient.clinical_notes;
+  const editAction = { disabled: isReadOnly, onPress: () => setIsEditing(true) };
 
   if (patient.areNotesOmitted) {
     return (
@@ -61,15 +65,20 @@ export function ClinicalNotesSection({ patient, query }: ClinicalNotesSectionPro
     );
   }
   return (
-    <Section
-      title={title}
-      action={{
-        label: t(notes ? 'common.edit' : 'patients.card.addNote'),
-        disabled: isReadOnly,
-        onPress: () => setIsEditing(true),
-      }}
-    >
-      {notes ? <NotesCard notes={notes} /> : <SectionMessage text={t('patients.card.noNotes')} />}
+    <Section title={title} action={notes ? { label: t('common.edit'), ...editAction } : undefined}>
+      {notes ? (
+        <NotesCard notes={notes} />
+      ) : (
+        <RowGroup>
+          <Row
+            {...editAction}
+            title={t('patients.card.addNotes')}
+            subtitle={t('patients.card.notesHint')}
+            subtitleLineCount={0}
+            leading={<IconCircle icon={NotebookPen} tone="blue" />}
+          />
+        </RowGroup>
+      )}
       <NoteEditorSheet
         isOpen={isEditing}
         onClose={() => setIsEditing(false)}

@@ -5,13 +5,13 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { useSearchListProps } from '@/components/ui/useSearchListProps';
-import { Chip, ChipRow } from '@/components/ui/Chip';
 import { useRecentCountries } from '@/hooks/usePatients';
 import { getCountryName, searchCountries } from '@/i18n/countries';
 import { useFormat } from '@/i18n/useFormat';

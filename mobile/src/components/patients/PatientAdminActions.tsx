@@ -27,7 +27,9 @@ export function PatientAdminActions({ patient }: PatientAdminActionsProps): Reac
   const deletion = useDeletePatient();
   // A deletion could overtake the patient's pending create, which would then restore them.
   const isAvailable = isOnline && patient.syncStatus !== 'pending';
-  const hint = isAvailable ? undefined : t(`patients.unavailable.${isOnline ? 'unsent' : 'offline'}`);
+  const hint = isAvailable
+    ? undefined
+    : t(`patients.unavailable.${isOnline ? 'unsent' : 'offline'}`);
 
   async function confirmAndDelete(): Promise<void> {
     const isConfirmed = await requestConfirmation({

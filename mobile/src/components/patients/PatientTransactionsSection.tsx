@@ -1,14 +1,17 @@
 import { XStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TransactionType } from '@/api/generated/api.schemas';
-import { SectionFallback, SectionMessage } from '@/components/common/SectionFallback';
+import { SectionFallback } from '@/components/common/SectionFallback';
 import { TransactionRow } from '@/components/transactions/TransactionRow';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { usePatientTransactions } from '@/hooks/usePatientTransactions';
 import { useFormat } from '@/i18n/useFormat';
@@ -80,7 +83,14 @@ export function PatientTransactionsSection({
       )}
       {!isLoaded && <SectionFallback query={query} />}
       {isLoaded && transactions.length === 0 && (
-        <SectionMessage text={t('patients.card.noTransactions')} />
+        <RowGroup>
+          <Row
+            title={t('patients.card.noTransactions')}
+            subtitle={t('patients.card.noTransactionsHint')}
+            subtitleLineCount={0}
+            leading={<IconCircle icon={Wallet} tone="slate" />}
+          />
+        </RowGroup>
       )}
     </Section>
   );

@@ -20,7 +20,15 @@ export interface PatientValues {
 /** The values of a new patient's form, prefilled with the search that did not find them. */
 export function buildNewPatientValues(searchQuery = ''): PatientValues {
   const { name, phone } = splitNameAndPhone(searchQuery);
-  return { full_name: name, phone, email: '', country: null, birth_date: null, clinical_notes: '', photos: [] };
+  return {
+    full_name: name,
+    phone,
+    email: '',
+    country: null,
+    birth_date: null,
+    clinical_notes: '',
+    photos: [],
+  };
 }
 
 export function toPatientValues(patient: PatientRead): PatientValues {
