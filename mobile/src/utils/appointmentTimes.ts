@@ -52,12 +52,15 @@ export function findTimeRangeError(range: TimeRange): TimeRangeError | null {
   return isInRange ? null : 'outOfRange';
 }
 
-/** Keeps the duration. An end that is not after the old start was chosen first, so it stays. */
-export function moveStart(range: TimeRange, startsAt: string): TimeRange {
+/** The end follows the start, unless the user set it first and it is not after the old start. */
+export function moveStart(range: TimeRange, start: WallTime, timeZone: string): TimeRange {
+  const startsAt = toInstant(start, timeZone);
   const durationMinutes = getDurationMinutes(range);
-  return durationMinutes > 0
-    ? buildTimeRange(startsAt, durationMinutes)
-    : { starts_at: startsAt, ends_at: range.ends_at };
+  if (durationMinutes > 0) {
+    return buildTimeRange(startsAt, durationMinutes);
+  }
+  const { minuteOfDay } = toWallTime(range.ends_at, timeZone);
+  return { starts_at: startsAt, ends_at: toInstant({ date: start.date, minuteOfDay }, timeZone) };
 }
 
 export function endsOnLaterDate({ starts_at, ends_at }: TimeRange, timeZone: string): boolean {

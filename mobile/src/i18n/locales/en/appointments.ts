@@ -11,10 +11,10 @@ export const appointments = {
     cancelled: 'Cancelled',
   },
   reminders: {
-    0: 'At the start',
-    15: '15 minutes before',
-    60: '1 hour before',
-    1440: '1 day before',
+    '0': 'At the start',
+    '15': '15 minutes before',
+    '60': '1 hour before',
+    '1440': '1 day before',
   },
   duration: { hours: '{{count}} h', minutes: '{{count}} min' },
   calendar: {

@@ -11,10 +11,10 @@ export const appointments = {
     cancelled: 'İptal edildi',
   },
   reminders: {
-    0: 'Randevu saatinde',
-    15: '15 dakika önce',
-    60: '1 saat önce',
-    1440: '1 gün önce',
+    '0': 'Randevu saatinde',
+    '15': '15 dakika önce',
+    '60': '1 saat önce',
+    '1440': '1 gün önce',
   },
   duration: { hours: '{{count}} sa', minutes: '{{count}} dk' },
   calendar: {

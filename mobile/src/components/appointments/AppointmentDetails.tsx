@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PatientBalanceBadges } from '@/components/charges/PatientBalanceBadges';
+import { Avatar } from '@/components/ui/Avatar';
+import { RowGroup } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { Row } from '@/components/ui/Row';
+import { useMemberNames } from '@/hooks/useMembers';
+import type { Appointment } from '@/sync/schedule';
+
+export interface AppointmentDetailsProps {
+  appointment: Appointment;
+}
+
+export function AppointmentDetails({ appointment }: AppointmentDetailsProps): ReactNode {
+  const { t } = useTranslation();
+  const { getMemberName } = useMemberNames();
+  const { patient_id: patientId, patient_name: patientName } = appointment;
+
+  return (
+    <RowGroup>
+      {patientId !== null && patientName !== null ? (
+        <Row
+          hasChevron
+          leading={<Avatar name={patientName} />}
+          title={patientName}
+          subtitle={t('common.patient')}
+          trailing={<PatientBalanceBadges patientId={patientId} />}
+          onPress={() => router.push(`/patients/${patientId}`)}
+        />
+      ) : (
+        <DetailRow
+          icon={UserRound}
+          label={t('common.patient')}
+          value={t('appointments.detail.noPatient')}
+        />
+      )}
+      <DetailRow
+        icon={Bell}
+        label={t('appointments.form.reminder')}
+        value={t(`appointments.reminders.${appointment.reminder_minutes}`)}
+      />
+      <DetailRow
+        icon={PenLine}
+        label={t('appointments.detail.bookedBy')}
+        value={getMemberName(appointment.created_by)}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,112 @@
+import { XStack } from '@tamagui/stacks';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  APPOINTMENT_KINDS,
+  KIND_APPEARANCES,
+} from '@/components/appointments/appointmentAppearance';
+import { Circle } from '@/components/ui/IconCircle';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useClinicTime } from '@/hooks/useClinicTime';
+import { useFormat } from '@/i18n/useFormat';
+import type { Appointment } from '@/sync/schedule';
+import { occupiesTime } from '@/utils/appointments';
+import type { ClinicDate } from '@/utils/clinicTime';
+
+// Seven cells share the screen's width, which leaves no room for larger text.
+const MAX_CELL_FONT_SCALE = 1.2;
+
+const NUMBER_COLORS = {
+  selected: { background: 'primary', foreground: 'onPrimary' },
+  today: { background: 'blueTint', foreground: 'blue' },
+  default: { background: 'transparent', foreground: 'text' },
+} as const;
+
+// The marks differ in shape as well as in color.
+const MARK_WIDTHS = { consultation: 5, surgery: 11 };
+
+export interface WeekdayLabelProps {
+  date: ClinicDate;
+}
+
+export function WeekdayLabel({ date }: WeekdayLabelProps): ReactNode {
+  return (
+    <Text
+      variant="label"
+      color="textSecondary"
+      align="center"
+      maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+    >
+      {useFormat().formatDate(date, 'shortWeekday')}
+    </Text>
+  );
+}
+
+export interface DayCellProps {
+  date: ClinicDate;
+  appointments: Appointment[];
+  isSelected: boolean;
+  hasWeekday?: boolean;
+  onPress: (date: ClinicDate) => void;
+}
+
+/** One date in a row of seven, with a mark for each kind of appointment that takes place on it. */
+export function DayCell({
+  date,
+  appointments,
+  isSelected,
+  hasWeekday = false,
+  onPress,
+}: DayCellProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const isToday = useClinicTime().today === date;
+  const unselectedColors = isToday ? NUMBER_COLORS.today : NUMBER_COLORS.default;
+  const { background, foreground } = isSelected ? NUMBER_COLORS.selected : unselectedColors;
+  const marks = APPOINTMENT_KINDS.map((kind) => ({
+    kind,
+    count: appointments.filter((item) => item.kind === kind && occupiesTime(item)).length,
+  })).filter(({ count }) => count > 0);
+  const labels = [
+    formatDate(date, 'weekdayDayMonth'),
+    isToday && t('common.today'),
+    ...marks.map(({ kind, count }) => t(`appointments.calendar.kindCounts.${kind}`, { count })),
+  ];
+
+  return (
+    <Touchable
+      aria-label={labels.filter(Boolean).join(', ')}
+      aria-selected={isSelected}
+      flex={1}
+      alignItems="center"
+      gap={3}
+      paddingTop={3}
+      paddingBottom={hasWeekday ? 7 : 3}
+      onPress={() => onPress(date)}
+    >
+      {hasWeekday && <WeekdayLabel date={date} />}
+      <Circle
+        width={34}
+        height={34}
+        borderWidth={isToday ? 1.5 : 0}
+        borderColor="primary"
+        backgroundColor={background}
+      >
+        <Text weight="semibold" color={foreground} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
+          {Number(date.slice(-2))}
+        </Text>
+      </Circle>
+      <XStack gap={3} height={5}>
+        {marks.map(({ kind }) => (
+          <Circle
+            key={kind}
+            width={MARK_WIDTHS[kind]}
+            backgroundColor={KIND_APPEARANCES[kind].tone}
+          />
+        ))}
+      </XStack>
+    </Touchable>
+  );
+}
