@@ -1,11 +1,11 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { getTransaction, listTransactions } from '@/api/generated/api';
 import type { TransactionRead } from '@/api/generated/api.schemas';
 import { fetchAllPages } from '@/api/pagination';
 import { excludeDeleting, type Overlaid } from '@/sync/overlay';
 import { fetchSnapshot } from '@/sync/snapshot';
-import { toClinicDate, toEpochMs } from '@/utils/clinicTime';
+import { type ClinicDate, toClinicDate, toEpochMs } from '@/utils/clinicTime';
 import { type CurrencyTotals, sumByCurrency } from '@/utils/totals';
 
 import { useClinicTime } from './useClinicTime';
@@ -15,7 +15,18 @@ import { type RecordResult, useRecord } from './useRecord';
 
 const LATEST_ROW_COUNT = 10;
 
+export const LATEST_QUERY_KEY: QueryKey = ['transactions', 'list', 'latest'];
+
 export type Transaction = Overlaid<TransactionRead>;
+
+export function buildDayQueryKey(date: ClinicDate): QueryKey {
+  return ['transactions', 'list', 'day', date];
+}
+
+/** Whether the transaction is deleted on the server or its deletion is pending. */
+export function isDeleted(transaction: Transaction): boolean {
+  return transaction.deleted_at !== null || transaction.syncStatus === 'deleting';
+}
 
 export function sortNewestFirst(transactions: Transaction[]): Transaction[] {
   return transactions
@@ -29,7 +40,7 @@ export function useTodayTotals(): { totals: CurrencyTotals[]; query: UseQueryRes
   const { today, timeZone } = useClinicTime();
   const range = { start_date: today, end_date: today };
   const query = useQuery({
-    queryKey: ['transactions', 'list', 'day', today],
+    queryKey: buildDayQueryKey(today),
     queryFn: () =>
       fetchSnapshot(() => fetchAllPages((page) => listTransactions({ ...range, ...page }))),
   });
@@ -41,7 +52,7 @@ export function useTodayTotals(): { totals: CurrencyTotals[]; query: UseQueryRes
 
 export function useLatestTransactions(): { transactions: Transaction[]; query: UseQueryResult } {
   const query = useQuery({
-    queryKey: ['transactions', 'list', 'latest'],
+    queryKey: LATEST_QUERY_KEY,
     queryFn: () =>
       fetchSnapshot(async () => (await listTransactions({ limit: LATEST_ROW_COUNT })).items),
   });
@@ -56,8 +67,8 @@ export function useTransaction(transactionId: string): RecordResult<TransactionR
   );
 }
 
-/** Whether the member's role allows editing. A read-only clinic is checked separately. */
-export function useCanEditTransaction(transaction: TransactionRead): boolean {
+/** Whether the member may edit and delete it. A read-only clinic is checked separately. */
+export function useCanEditTransaction(transaction: Transaction): boolean {
   const { member, isAdmin } = useMe();
-  return isAdmin || transaction.created_by === member.id;
+  return !isDeleted(transaction) && (isAdmin || transaction.created_by === member.id);
 }

@@ -9,6 +9,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     Text,
     Uuid,
+    any_,
     case,
     cast,
     func,
@@ -44,9 +45,14 @@ def select_patient_name(patient_id: SQLColumnExpression[Any]) -> ScalarSelect[st
 
 def build_deleted_condition() -> ColumnElement[bool]:
     record_entity = func.coalesce(cast(ActivityEvent.owner_type, Text), ActivityEvent.entity)
-    record_id = func.coalesce(ActivityEvent.owner_id, ActivityEvent.entity_id)
+    # COALESCE is not leakproof, so under a row policy it would prevent the index lookups.
+    record_id = case(
+        (ActivityEvent.owner_id.is_(None), ActivityEvent.entity_id), else_=ActivityEvent.owner_id
+    )
 
-    def is_missing(model: type[ClinicRecord], *conditions: ColumnElement[bool]) -> Any:
+    def is_missing(
+        model: type[ClinicRecord], *conditions: ColumnElement[bool]
+    ) -> ColumnElement[bool]:
         # One index lookup per event. With NOT EXISTS, the planner may hash the whole table.
         found_id = select(model.id).where(model.id == record_id, *conditions).scalar_subquery()
         return found_id.is_(None)
@@ -67,11 +73,15 @@ def build_deleted_condition() -> ColumnElement[bool]:
 
 
 OLD_PATIENT_ID = cast(ActivityEvent.old_values["patient_id"].astext, Uuid)
+HAS_CHANGED_PATIENT = any_(ActivityEvent.changed_fields) == "patient_id"
 
 SELECT_EVENTS = select(ActivityEvent).options(
     with_expression(ActivityEvent.actor_name, select_member_name(ActivityEvent.actor_id)),
     with_expression(ActivityEvent.patient_name, select_patient_name(ActivityEvent.patient_id)),
-    with_expression(ActivityEvent.old_patient_name, select_patient_name(OLD_PATIENT_ID)),
+    with_expression(
+        ActivityEvent.old_patient_name,
+        case((HAS_CHANGED_PATIENT, select_patient_name(OLD_PATIENT_ID))),
+    ),
     with_expression(
         ActivityEvent.member_name,
         case((ActivityEvent.entity == Entity.MEMBER, select_member_name(ActivityEvent.entity_id))),

@@ -60,7 +60,7 @@ class ActivityEventRead(ResponseSchema):
     new_values: LoggedValues | None
     patient_id: UUID | None
     patient_name: str | None
-    old_patient_name: str | None = Field(description="The name of old_values.patient_id.")
+    old_patient_name: str | None = Field(description="Set if the event changed patient_id.")
     member_name: str | None = Field(description="The name of entity_id, if entity is member.")
     owner_type: PhotoOwnerType | None
     owner_id: UUID | None

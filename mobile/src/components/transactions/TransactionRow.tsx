@@ -48,7 +48,7 @@ export function TransactionRow({ transaction, groupedBy }: TransactionRowProps):
   const textDecorationLine = syncStatus === 'deleting' ? 'line-through' : 'none';
 
   return (
-    <Touchable {...ROW_LAYOUT} onPress={() => router.push(`/transactions/${transaction.id}`)}>
+    <Touchable {...ROW_LAYOUT} onPress={() => router.navigate(`/transactions/${transaction.id}`)}>
       <IconCircle {...appearance} />
       <YStack flex={1} gap={1}>
         <XStack alignItems="center" gap={6}>

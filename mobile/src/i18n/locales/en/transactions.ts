@@ -1,1 +1,71 @@
-export const transactions = {};
+export const transactions = {
+  title: 'Transactions',
+  search: 'Patient, operation, note or amount',
+  showAll: 'Show all transactions',
+  empty: {
+    title: 'No transactions yet',
+    message: 'Everything your team records appears here, day by day.',
+  },
+  noResults: {
+    title: 'No matching transactions',
+    message: 'Try another search, or remove a filter.',
+  },
+  filters: {
+    clear: 'Clear filters',
+    remove: 'Remove filter: {{label}}',
+    member: 'Member',
+    anyMember: 'Everyone',
+    anyType: 'Income and expense',
+    anyCurrency: 'All currencies',
+    anyPaymentMethod: 'All methods',
+    linked: {
+      operation_label: 'No operation',
+      patient_id: 'This patient',
+      charge_id: 'This agreed price',
+      recurring_rule_id: 'This recurring rule',
+    },
+  },
+  dates: {
+    any: 'Any time',
+    thisWeek: 'This week',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    thisYear: 'This year',
+    start: 'From',
+    end: 'To',
+    since: 'From {{date}}',
+    until: 'Until {{date}}',
+  },
+  detail: {
+    title: 'Transaction',
+    unlabeled: 'No operation',
+    paidBy: 'Paid by',
+    recordedBy: 'Recorded by',
+    rule: 'Recurring rule',
+    open: 'Open',
+    pending: 'Saved on this phone. It is sent as soon as there is a connection.',
+    rejected: 'Your team doesn’t see this change yet. See why, and choose what to do.',
+  },
+  history: {
+    title: 'History',
+    create: 'Recorded',
+    update: 'Edited',
+    delete: 'Deleted',
+    restore: 'Restored',
+    addPhoto: 'Photo added',
+    removePhoto: 'Photo removed',
+    unavailable: 'The history appears once this phone has synced.',
+  },
+  delete: {
+    action: 'Delete transaction',
+    title: { income: 'Delete this {{amount}} income?', expense: 'Delete this {{amount}} expense?' },
+    message:
+      'It leaves all lists and totals. An administrator can restore it from the activity log.',
+    done: 'Transaction deleted',
+  },
+  deleted: {
+    title: 'This transaction was deleted',
+    message: 'It counts in no total. An administrator can restore it.',
+  },
+  restore: { action: 'Restore transaction', done: 'Transaction restored' },
+};
