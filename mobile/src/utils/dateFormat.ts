@@ -13,6 +13,7 @@ const DATE_PATTERNS = {
   weekdayDayMonth: { en: 'EEEE, d MMMM', tr: 'd MMMM EEEE' },
   weekdayDayMonthYear: { en: 'EEEE, d MMMM yyyy', tr: 'd MMMM yyyy EEEE' },
   shortWeekdayDayMonth: { en: 'EEE, d MMM', tr: 'd MMM EEE' },
+  weekday: { en: 'EEEE', tr: 'EEEE' },
   shortWeekday: { en: 'EEE', tr: 'EEE' },
   dayMonth: { en: 'd MMM', tr: 'd MMM' },
   dayMonthYear: { en: 'd MMM yyyy', tr: 'd MMM yyyy' },

@@ -15,13 +15,19 @@ export const AESEncryptionKey = {
   import: async (hex: string) => wrapKey(Buffer.from(hex, 'hex')),
 };
 
-export const AESSealedData = { fromCombined: (base64: string) => Buffer.from(base64, 'base64') };
+export const AESSealedData = {
+  fromCombined: (data: string | Uint8Array) =>
+    typeof data === 'string' ? Buffer.from(data, 'base64') : Buffer.from(data),
+};
 
 export async function aesEncryptAsync(plaintext: Uint8Array, key: { bytes: Buffer }) {
   const iv = randomBytes(IV_LENGTH);
   const cipher = createCipheriv('aes-256-gcm', key.bytes, iv);
   const sealed = Buffer.concat([iv, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()]);
-  return { combined: async () => sealed.toString('base64') };
+  return {
+    combined: async (encoding?: 'base64') =>
+      encoding ? sealed.toString(encoding) : Uint8Array.from(sealed),
+  };
 }
 
 export async function aesDecryptAsync(sealed: Buffer, key: { bytes: Buffer }) {

@@ -5,12 +5,14 @@ from uuid import UUID
 
 from dev.demo.history import HISTORY_DAYS, HistoryBuilder
 from dev.demo.notifications import insert_demo_notifications
+from dev.demo.photos import insert_demo_photos
 from vezne.base_model import get_current_time
 from vezne.clinics.models import Clinic, ClinicStatus
 from vezne.database import Database
 from vezne.members.models import Locale, Member, MemberRole
 from vezne.members.service import insert_member
 from vezne.money import Currency
+from vezne.photos.storage import PhotoStorage
 from vezne.settings import Settings
 
 DEMO_CLINIC_ID = UUID("de300000-0000-4000-8000-000000000001")
@@ -48,5 +50,6 @@ async def seed_demo_clinic(settings: Settings) -> None:
                 await insert_member(db_session, member)
                 members.append(member)
             await HistoryBuilder(clinic, members).insert_history(db_session)
+            await insert_demo_photos(db_session, PhotoStorage(settings.photo_directory), clinic)
             await insert_demo_notifications(db_session, clinic, members)
     await database.close()

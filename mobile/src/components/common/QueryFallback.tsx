@@ -60,7 +60,7 @@ export function RecordFallbackScreen({ title, ...props }: RecordFallbackScreenPr
     <Screen>
       <StackHeader title={title} />
       <ScreenScrollView>
-        {props.query.data ? (
+        {props.query.data && !props.query.isFetching ? (
           <EmptyState
             subject="list"
             icon={SearchX}

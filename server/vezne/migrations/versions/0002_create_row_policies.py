@@ -77,7 +77,9 @@ def upgrade() -> None:
         visibility=build_transaction_visibility("type = 'new_transaction'", "entity_id"),
     )
     has_visible_transaction = build_transaction_visibility(
-        "entity = 'transaction' OR owner_type = 'transaction'", "coalesce(owner_id, entity_id)"
+        "entity = 'transaction' OR owner_type = 'transaction'",
+        # COALESCE is not leakproof, so it would prevent the index lookup.
+        "CASE WHEN owner_id IS NULL THEN entity_id ELSE owner_id END",
     )
     has_visible_entity = f"{IS_ADMIN} OR entity NOT IN ('recurring_rule', 'export')"
     protect_clinic_table(
