@@ -25,7 +25,7 @@ const MAX_CACHE_BYTES = 1_200_000;
 const MAX_PAGES_PER_QUERY = 4;
 const STALE_QUERY_GRACE_MS = 24 * 60 * 60 * 1000;
 
-function truncatePages(data: unknown): unknown {
+export function truncatePages(data: unknown): unknown {
   const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
   if (!pages || !pageParams) {
     return data;

@@ -11,6 +11,7 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useMe } from '@/hooks/useMe';
 import { useMembers } from '@/hooks/useMembers';
+import { useRecurringRules } from '@/hooks/useRecurringRules';
 import { useShortcuts } from '@/hooks/useShortcuts';
 
 const STEPS = [
@@ -25,10 +26,11 @@ export function SetupChecklist(): ReactNode {
   const isTrial = useMe().clinic.status === 'trial';
   const shortcutCount = useShortcuts().data?.length;
   const memberCount = useMembers().data?.length;
+  const ruleCount = useRecurringRules().data?.length;
   const isRemaining = {
     shortcut: shortcutCount === 0,
     assistant: isTrial && memberCount === 1,
-    rule: isTrial,
+    rule: isTrial && ruleCount === 0,
   };
   const steps = STEPS.filter(({ name }) => isRemaining[name]);
   if (steps.length === 0) {

@@ -39,6 +39,8 @@ export const common = {
 
   adminOnly: 'Administrators only',
   adminOnlyHint: 'Hidden from assistants everywhere, totals included.',
+  member: 'Member',
+  everyone: 'Everyone',
   automatic: 'Automatic',
   byline: 'by {{name}}',
   formerMember: 'Former member',
@@ -47,6 +49,7 @@ export const common = {
   photoCount_one: '{{count}} photo',
   photoCount_other: '{{count}} photos',
   offline: 'Offline',
+  moreWhenOnline: 'That’s all that is stored on this phone. The rest loads when you’re online.',
   needsConnection: 'Changes on this screen need a connection.',
 
   currencies: { TRY: 'Turkish lira', EUR: 'Euro', USD: 'US dollar', GBP: 'Pound sterling' },

@@ -45,7 +45,7 @@ export const sync = {
   },
   conflict: {
     title: 'A teammate changed this too',
-    message: '{{name}} was changed before your edit arrived. Choose what to keep.',
+    message: '“{{name}}” was changed before your edit arrived. Choose what to keep.',
     mine: 'Yours',
     theirs: 'Teammate’s',
     both: 'Keep both',

@@ -39,6 +39,8 @@ export const common = {
 
   adminOnly: 'Yalnızca yöneticiler',
   adminOnlyHint: 'Asistanlar hiçbir yerde görmez; toplamlarına da girmez.',
+  member: 'Kişi',
+  everyone: 'Herkes',
   automatic: 'Otomatik',
   byline: '{{name}}',
   formerMember: 'Eski üye',
@@ -47,6 +49,7 @@ export const common = {
   photoCount_one: '{{count}} fotoğraf',
   photoCount_other: '{{count}} fotoğraf',
   offline: 'Çevrimdışı',
+  moreWhenOnline: 'Bu telefonda kayıtlı olanlar bu kadar. Devamı bağlantı kurulunca yüklenir.',
   needsConnection: 'Bu ekrandaki değişiklikler için bağlantı gerekir.',
 
   currencies: { TRY: 'Türk lirası', EUR: 'Euro', USD: 'ABD doları', GBP: 'İngiliz sterlini' },

@@ -46,7 +46,7 @@ export const sync = {
   conflict: {
     title: 'Bunu başkası da değiştirdi',
     message:
-      '{{name}} kaydı, düzenlemeniz ulaşmadan önce değiştirilmiş. Hangisinin kalacağını seçin.',
+      '“{{name}}” kaydı, düzenlemeniz ulaşmadan önce değiştirilmiş. Hangisinin kalacağını seçin.',
     mine: 'Sizinki',
     theirs: 'Arkadaşınızınki',
     both: 'İkisi de kalsın',
