@@ -1,1 +1,60 @@
-export const reports = {};
+export const reports = {
+  period: 'Period',
+  previousPeriod: 'Previous period',
+  nextPeriod: 'Next period',
+  soFar: 'so far',
+  currentPeriod: { day: 'Today', week: 'This week', month: 'This month', year: 'This year' },
+  currencyNet: '{{currency}} net',
+  transactionCount_one: '{{count}} transaction',
+  transactionCount_other: '{{count}} transactions',
+  updatedAt: 'Last updated {{time}}.',
+  uncounted_one: '{{count}} unsent entry is not counted yet.',
+  uncounted_other: '{{count}} unsent entries are not counted yet.',
+  comparison: {
+    increase: '{{amount}} more than {{previous}}',
+    decrease: '{{amount}} less than {{previous}}',
+    unchanged: 'The same as {{previous}}',
+    previous: {
+      day: 'the day before',
+      week: 'the week before',
+      month: '{{month}}',
+      year: '{{year}}',
+    },
+  },
+  chart: {
+    title: 'Chart of income and expense',
+    bucket: '{{name}}: income {{income}}, expense {{expense}}',
+    previousIncome: {
+      day: 'Previous day’s income',
+      week: 'Previous week’s income',
+      month: '{{month}} income',
+      year: '{{year}} income',
+    },
+  },
+  operations: {
+    income: 'Income by operation',
+    expense: 'Expense by operation',
+    unlabeled: 'No operation',
+    remainder: '{{operationCount}} more',
+  },
+  paymentMethods: {
+    title: 'Payment methods',
+    cashSurplus: '{{amount}} should be in the drawer',
+    cashDeficit: 'The drawer should be down by {{amount}}',
+    cashHint: 'Cash received minus cash paid in this period.',
+  },
+  team: 'Team performance',
+  empty: {
+    title: 'Nothing recorded in this period',
+    message: 'Totals, curves and breakdowns appear here as soon as there is a transaction.',
+    currency: 'No {{currency}} transactions in this period.',
+  },
+  export: {
+    title: 'Export to Excel',
+    message:
+      'A workbook for your accountant: every transaction of the period, and a summary per currency. Clinical notes are left out.',
+    fileType: 'Excel workbook',
+    download: 'Download',
+    offline: 'Downloading needs a connection.',
+  },
+};

@@ -1,1 +1,60 @@
-export const reports = {};
+export const reports = {
+  period: 'Dönem',
+  previousPeriod: 'Önceki dönem',
+  nextPeriod: 'Sonraki dönem',
+  soFar: 'şu ana kadar',
+  currentPeriod: { day: 'Bugün', week: 'Bu hafta', month: 'Bu ay', year: 'Bu yıl' },
+  currencyNet: '{{currency}} net',
+  transactionCount_one: '{{count}} işlem',
+  transactionCount_other: '{{count}} işlem',
+  updatedAt: 'Son güncelleme: {{time}}.',
+  uncounted_one: 'Gönderilmemiş {{count}} kayıt henüz rakamlara yansımadı.',
+  uncounted_other: 'Gönderilmemiş {{count}} kayıt henüz rakamlara yansımadı.',
+  comparison: {
+    increase: '{{previous}} {{amount}} fazla',
+    decrease: '{{previous}} {{amount}} az',
+    unchanged: '{{previous}} farkı yok',
+    previous: {
+      day: 'Önceki günden',
+      week: 'Önceki haftadan',
+      month: '{{month}} ayından',
+      year: '{{year}} yılından',
+    },
+  },
+  chart: {
+    title: 'Gelir ve gider grafiği',
+    bucket: '{{name}}: gelir {{income}}, gider {{expense}}',
+    previousIncome: {
+      day: 'Önceki günün geliri',
+      week: 'Önceki haftanın geliri',
+      month: '{{month}} geliri',
+      year: '{{year}} geliri',
+    },
+  },
+  operations: {
+    income: 'İşleme göre gelir',
+    expense: 'İşleme göre gider',
+    unlabeled: 'Belirtilmemiş',
+    remainder: '{{operationCount}} kalem daha',
+  },
+  paymentMethods: {
+    title: 'Ödeme yöntemleri',
+    cashSurplus: 'Kasada {{amount}} olmalı',
+    cashDeficit: 'Kasa {{amount}} azalmış olmalı',
+    cashHint: 'Bu dönemde alınan ve ödenen nakdin farkı.',
+  },
+  team: 'Ekip performansı',
+  empty: {
+    title: 'Bu dönemde kayıt yok',
+    message: 'İlk işlemle birlikte toplamlar, grafikler ve dağılımlar burada görünür.',
+    currency: 'Bu dönemde {{currency}} işlemi yok.',
+  },
+  export: {
+    title: 'Excel’e aktar',
+    message:
+      'Muhasebeciniz için dönemin tüm işlemleri ve her para biriminin özeti. Klinik notlar dosyaya eklenmez.',
+    fileType: 'Excel dosyası',
+    download: 'İndir',
+    offline: 'İndirmek için bağlantı gerekir.',
+  },
+};
