@@ -1,6 +1,12 @@
 import type { Currency, Locale } from '@/api/generated/api.schemas';
 
-import { CURRENCY_SYMBOLS, formatMoney, localizeDecimal, type MinorUnits, MINUS_SIGN } from './money';
+import {
+  CURRENCY_SYMBOLS,
+  formatMoney,
+  localizeDecimal,
+  type MinorUnits,
+  MINUS_SIGN,
+} from './money';
 
 const MINOR_UNITS_PER_UNIT = 100;
 

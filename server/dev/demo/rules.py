@@ -41,6 +41,8 @@ async def insert_demo_rules(
             frequency=frequency,
             day_of_period=day_of_period,
             start_date=clinic.get_local_date(clinic.created_at),
+            # Assistants count the drawer, so they see what is paid from it.
+            admin_only=payment_method is not PaymentMethod.CASH,
             created_at=created_at,
         )
         await insert_record(db_session, rule)

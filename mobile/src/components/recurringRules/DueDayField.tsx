@@ -37,7 +37,11 @@ function MonthDayGrid({ title, options, value, onChange }: OptionListProps<numbe
           alignItems="center"
           justifyContent="center"
         >
-          <Circle width={40} height={40} backgroundColor={day === value ? 'primary' : 'transparent'}>
+          <Circle
+            width={40}
+            height={40}
+            backgroundColor={day === value ? 'primary' : 'transparent'}
+          >
             <Text weight="semibold" color={day === value ? 'onPrimary' : 'text'}>
               {day}
             </Text>

@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RecurringRuleRead } from '@/api/generated/api.schemas';
-import { type FieldDescription, OnlineConflictSheet } from '@/components/common/OnlineConflictSheet';
+import {
+  type FieldDescription,
+  OnlineConflictSheet,
+} from '@/components/common/OnlineConflictSheet';
 import { OnlineDeleteButton } from '@/components/common/OnlineDeleteButton';
 import { useOnlineEdit } from '@/hooks/useOnlineEdit';
 import { type RuleFields, useDeleteRule, useUpdateRule } from '@/hooks/useRecurringRuleWrites';

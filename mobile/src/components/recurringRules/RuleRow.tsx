@@ -71,7 +71,11 @@ export function RuleRow({ rule, status }: RuleRowProps): ReactNode {
               </YStack>
             )}
           </XStack>
-          <Text isTabular weight="semibold" color={status === 'active' ? typeColor : 'textSecondary'}>
+          <Text
+            isTabular
+            weight="semibold"
+            color={status === 'active' ? typeColor : 'textSecondary'}
+          >
             {formatMoney(getSignedAmount(rule), rule.currency, { showPlusSign: true })}
           </Text>
         </XStack>

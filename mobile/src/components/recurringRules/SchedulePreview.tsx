@@ -70,7 +70,11 @@ export function SchedulePreview({ query }: SchedulePreviewProps): ReactNode {
     <Field label={t('recurringRules.preview.title')}>
       <NextDates query={query} />
       {count > 0 && (
-        <Banner icon={History} tone="amber" title={t('recurringRules.preview.dueCount', { count })} />
+        <Banner
+          icon={History}
+          tone="amber"
+          title={t('recurringRules.preview.dueCount', { count })}
+        />
       )}
     </Field>
   );

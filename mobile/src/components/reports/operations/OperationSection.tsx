@@ -63,7 +63,13 @@ export function OperationSection({
   const title = t(`reports.operations.${type}`);
   return (
     <Section title={title}>
-      <Card flexDirection="row" flexWrap="wrap" alignItems="center" justifyContent="center" gap="lg">
+      <Card
+        flexDirection="row"
+        flexWrap="wrap"
+        alignItems="center"
+        justifyContent="center"
+        gap="lg"
+      >
         <OperationRing slices={slices}>
           <Icon icon={TYPE_ICONS[type]} color="textSecondary" size={24} />
         </OperationRing>
