@@ -1,0 +1,33 @@
+import { getDayOfPeriod, getRuleStatus, groupRulesByStatus } from '@/utils/recurringRules';
+
+import { buildRule } from '../support/reportBuilders';
+
+const TODAY = '2027-01-22';
+
+it.each([
+  ['active', { active: true, next_date: '2027-01-25', end_date: null }],
+  ['paused', { active: false, next_date: null, end_date: '2027-06-01' }],
+  ['ended', { active: true, next_date: null, end_date: '2027-01-24' }],
+  ['ended', { active: false, next_date: null, end_date: '2027-01-21' }],
+])('getRuleStatus returns %s for %j', (expected, fields) => {
+  expect(getRuleStatus(buildRule(fields), TODAY)).toBe(expected);
+});
+
+it('groupRulesByStatus puts the rule that is due soonest first', () => {
+  const rules = [
+    buildRule({ label: 'Salary', next_date: '2027-02-05' }),
+    buildRule({ label: 'Rent', next_date: '2027-01-25' }),
+  ];
+
+  const [group] = groupRulesByStatus(rules, TODAY);
+
+  expect(group.rules.map(({ label }) => label)).toEqual(['Rent', 'Salary']);
+});
+
+it.each([
+  ['weekly', 7],
+  ['monthly', 24],
+  ['yearly', 24],
+] as const)('getDayOfPeriod of Sunday the 24th for a %s rule is %i', (frequency, expected) => {
+  expect(getDayOfPeriod('2027-01-24', frequency)).toBe(expected);
+});
