@@ -73,7 +73,12 @@ test('load failure', async ({ page, t, admin, openRules, captureScreen }) => {
   await captureScreen('rules-error');
 });
 
-test('read-only, with paused and ended rules', async ({ page, admin, openRules, captureScreen }) => {
+test('read-only, with paused and ended rules', async ({
+  page,
+  admin,
+  openRules,
+  captureScreen,
+}) => {
   await createRule(admin, { label: 'Ameliyathane ve sterilizasyon kirası', amount: '1250000.50' });
   await createRule(admin, { label: 'Sublet', type: 'income', frequency: 'yearly' });
   await createRule(admin, { label: 'Advertising', active: false, admin_only: false });

@@ -25,7 +25,12 @@ export function createRule(admin: ApiClient, fields: object = {}) {
   });
 }
 
-export async function pickDate(page: Page, fieldLabel: string, date: string, selectLabel = 'Select') {
+export async function pickDate(
+  page: Page,
+  fieldLabel: string,
+  date: string,
+  selectLabel = 'Select',
+) {
   await page.getByRole('button', { name: `${fieldLabel}: ` }).click();
   const input = page.locator('input[type="date"]');
   await input.fill(date);
@@ -34,7 +39,11 @@ export async function pickDate(page: Page, fieldLabel: string, date: string, sel
 }
 
 /** Drag one finger across the middle of the report's chart, and leave it on the screen. */
-export async function dragOnChart(page: Page, chartTitle: string, offset: { x: number; y: number }) {
+export async function dragOnChart(
+  page: Page,
+  chartTitle: string,
+  offset: { x: number; y: number },
+) {
   const box = (await page.getByRole('img', { name: chartTitle }).boundingBox())!;
   const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   const devTools = await page.context().newCDPSession(page);

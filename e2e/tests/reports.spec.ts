@@ -21,7 +21,12 @@ test('the change against the previous month follows the formula in each currency
   const occurred_at = `${getMonthStart(-1)}T12:00:00+03:00`;
   await admin.createTransaction({ currency: 'TRY', amount: '1000.00', occurred_at });
   await admin.createTransaction({ currency: 'TRY', amount: '750.00' });
-  await admin.createTransaction({ currency: 'EUR', amount: '200.00', type: 'expense', occurred_at });
+  await admin.createTransaction({
+    currency: 'EUR',
+    amount: '200.00',
+    type: 'expense',
+    occurred_at,
+  });
   await admin.createTransaction({ currency: 'EUR', amount: '100.00' });
   await admin.createTransaction({ currency: 'GBP', amount: '500.00' });
   await openReports(page, admin);
@@ -59,7 +64,10 @@ test('an operation opens only its own transactions', async ({ page, admin }) => 
   await expect(getButton(page, /\+[₺€]/)).toHaveText([/\+₺70/]);
 });
 
-test('a horizontal drag on the chart shows the values under the finger', async ({ page, admin }) => {
+test('a horizontal drag on the chart shows the values under the finger', async ({
+  page,
+  admin,
+}) => {
   await admin.createTransaction({ occurred_at: `${getMonthStart(0)}T00:00:00+03:00` });
   await openReports(page, admin);
 

@@ -67,7 +67,12 @@ it.each([
 
   await pressButton(rowName);
 
-  const expected = { start_date: '2027-01-01', end_date: '2027-01-31', currency: 'TRY', ...filters };
+  const expected = {
+    start_date: '2027-01-01',
+    end_date: '2027-01-31',
+    currency: 'TRY',
+    ...filters,
+  };
   await waitFor(() =>
     expect(server.listRequests('GET /transactions').at(-1)?.params).toMatchObject(expected),
   );

@@ -22,7 +22,9 @@ describe('getCurveAmounts', () => {
   });
 
   it('draws the whole previous period', () => {
-    const series = ['1.00', '2.00', null].map((previous_income) => buildBucket({ previous_income }));
+    const series = ['1.00', '2.00', null].map((previous_income) =>
+      buildBucket({ previous_income }),
+    );
 
     expect(getCurveAmounts(series, 1).previousIncome).toEqual([100, 200]);
   });
