@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MemberAvatar } from '@/components/common/MemberAvatar';
 import { RowGroup } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
-import { useMemberNames } from '@/hooks/useMembers';
+import { useMemberNames, useMembers } from '@/hooks/useMembers';
 
 import type { ReportSectionProps } from './reportSectionProps';
 import { TotalsRow } from './TotalsRow';
@@ -12,6 +12,7 @@ import { TotalsRow } from './TotalsRow';
 export function TeamSection({ currencyReport, onOpenTransactions }: ReportSectionProps): ReactNode {
   const { t } = useTranslation();
   const { getMemberName } = useMemberNames();
+  const members = useMembers().data ?? [];
 
   function openMemberTransactions(memberId: string | null): void {
     onOpenTransactions(memberId === null ? { automatic: 'true' } : { created_by: memberId });
@@ -24,7 +25,12 @@ export function TeamSection({ currencyReport, onOpenTransactions }: ReportSectio
           <TotalsRow
             key={totals.member_id ?? 'automatic'}
             title={getMemberName(totals.member_id)}
-            leading={<MemberAvatar memberId={totals.member_id} />}
+            leading={
+              <MemberAvatar
+                memberId={totals.member_id}
+                name={members.find(({ id }) => id === totals.member_id)?.name ?? null}
+              />
+            }
             totals={totals}
             currency={currencyReport.currency}
             onPress={() => openMemberTransactions(totals.member_id)}
