@@ -48,15 +48,22 @@ export function isInGallery(
   );
 }
 
-/** Return the first pending upload whose owner has no unsent create or delete. */
+/** An upload waits for its owner's create, and is not sent once its owner is being deleted. */
+function isBlockedBy(upload: Upload, mutation: Mutation): boolean {
+  if (mutation.record.id !== upload.owner.id) {
+    return false;
+  }
+  if (mutation.action === 'delete') {
+    // A photo that was queued after the delete belongs to a transaction that was restored.
+    return mutation.status !== 'rejected' && mutation.queuedAt > upload.queuedAt;
+  }
+  return mutation.action === 'create' && isUnsent(mutation);
+}
+
 export function findSendableUpload(uploads: Upload[], mutations: Mutation[]): Upload | undefined {
-  const blockedOwnerIds = new Set(
-    mutations
-      .filter((mutation) => isUnsent(mutation) && mutation.action !== 'update')
-      .map(({ record }) => record.id),
-  );
   return uploads.find(
-    ({ status, owner }) => status === 'pending' && !blockedOwnerIds.has(owner.id),
+    (upload) =>
+      upload.status === 'pending' && !mutations.some((mutation) => isBlockedBy(upload, mutation)),
   );
 }
 
