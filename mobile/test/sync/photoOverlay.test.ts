@@ -9,7 +9,15 @@ const SNAPSHOT = { value: [buildPhoto({ id: 'stored' })], requestedAt: 100 };
 
 function buildDeletion(status: MutationOf<'photo'>['status']): MutationOf<'photo'> {
   const record = { id: 'stored', owner_id: 'patient-jonas' };
-  return { id: 'm', queuedAt: 1, entity: 'photo', action: 'delete', record, previousValues: {}, status };
+  return {
+    id: 'm',
+    queuedAt: 1,
+    entity: 'photo',
+    action: 'delete',
+    record,
+    previousValues: {},
+    status,
+  };
 }
 
 it('sorts queued and stored photos together, newest first', () => {
@@ -34,11 +42,14 @@ it('shows a failed upload that the server has stored once, as uploaded', () => {
 it.each([
   ['shows', 'before', 101, 2],
   ['omits', 'after', 99, 1],
-])('%s an uploaded photo that a list fetched %s it lacks', (_verb, _order, acknowledgedAt, count) => {
-  const upload = buildUpload({ status: 'acknowledged', acknowledgedAt });
+])(
+  '%s an uploaded photo that a list fetched %s it lacks',
+  (_verb, _order, acknowledgedAt, count) => {
+    const upload = buildUpload({ status: 'acknowledged', acknowledgedAt });
 
-  expect(applyPhotoOverlay(SNAPSHOT, [upload], [], MEMBER_ID)).toHaveLength(count);
-});
+    expect(applyPhotoOverlay(SNAPSHOT, [upload], [], MEMBER_ID)).toHaveLength(count);
+  },
+);
 
 it.each([
   ['pending', 0],

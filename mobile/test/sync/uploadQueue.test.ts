@@ -115,14 +115,17 @@ describe('failures', () => {
     ['storage_unavailable', 3, buildError(503, 'storage_unavailable')],
     ['internal_error', 3, buildError(500, 'internal_error')],
     ['photo_limit_reached', 1, buildError(422, 'photo_limit_reached')],
-  ])('marks an upload failed with %s after %i attempts', async (failure, attemptCount, response) => {
-    server.setHandler('POST /photos', () => response);
+  ])(
+    'marks an upload failed with %s after %i attempts',
+    async (failure, attemptCount, response) => {
+      server.setHandler('POST /photos', () => response);
 
-    await sendPhoto();
+      await sendPhoto();
 
-    expect(uploadQueue.items).toMatchObject([{ status: 'failed', failure }]);
-    expect(server.listRequests('POST /photos')).toHaveLength(attemptCount);
-  });
+      expect(uploadQueue.items).toMatchObject([{ status: 'failed', failure }]);
+      expect(server.listRequests('POST /photos')).toHaveLength(attemptCount);
+    },
+  );
 
   it('stores one photo if every response is lost and the user retries twice', async () => {
     server.setHandler('POST /photos', (...args) => storeUpload(...args) && null);

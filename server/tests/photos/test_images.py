@@ -129,6 +129,12 @@ async def test_image_over_the_pixel_limits_is_too_large(size):
     assert await get_refusal_code(encode_image(Image.new("1", size), "PNG")) == "image_too_large"
 
 
+async def test_cmyk_image_has_half_the_pixel_limit():
+    assert (
+        await get_refusal_code(encode_image(Image.new("CMYK", (5000, 2501)))) == "image_too_large"
+    )
+
+
 @pytest.mark.filterwarnings("ignore:Corrupt EXIF data")
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
 @settings(deadline=None, derandomize=True)

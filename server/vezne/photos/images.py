@@ -33,6 +33,22 @@ class EncodedPhoto:
     height: int
 
 
+def build_size_error(max_pixel_count: int) -> InvalidInputError:
+    return InvalidInputError(
+        f"file exceeds {max_pixel_count} pixels, or {MAX_SOURCE_EDGE} pixels on one edge.",
+        ErrorCode.IMAGE_TOO_LARGE,
+        field="file",
+        limit=max_pixel_count,
+    )
+
+
+def validate_size(source: Image.Image) -> None:
+    # Decoding the fourth channel of CMYK, which no camera produces, needs more memory per pixel.
+    max_pixel_count = MAX_PIXEL_COUNT // 2 if source.mode == "CMYK" else MAX_PIXEL_COUNT
+    if source.width * source.height > max_pixel_count or max(source.size) > MAX_SOURCE_EDGE:
+        raise build_size_error(max_pixel_count)
+
+
 def fit_size(size: Size, max_edge: int) -> Size:
     """Scale size down until its long edge is at most max_edge. It is never scaled up."""
     scale = min(1, max_edge / max(size))
@@ -52,8 +68,7 @@ def resize_to_rgb(source: Image.Image, size: Size) -> Image.Image:
 
 def decode_image(file: BinaryIO) -> Image.Image:
     with Image.open(file, formats=("JPEG", "PNG")) as source:
-        if source.width * source.height > MAX_PIXEL_COUNT or max(source.size) > MAX_SOURCE_EDGE:
-            raise Image.DecompressionBombError
+        validate_size(source)
         size = fit_size(source.size, PHOTO_EDGE)
         # Lets the JPEG decoder produce a reduced image directly.
         source.draft("RGB", size)
@@ -84,12 +99,7 @@ async def transcode_upload(file: BinaryIO) -> EncodedPhoto:
             IMAGE_EXECUTOR, lambda: encode_photo(decode_image(file))
         )
     except Image.DecompressionBombError as error:
-        raise InvalidInputError(
-            f"file exceeds {MAX_PIXEL_COUNT} pixels, or {MAX_SOURCE_EDGE} pixels on one edge.",
-            ErrorCode.IMAGE_TOO_LARGE,
-            field="file",
-            limit=MAX_PIXEL_COUNT,
-        ) from error
+        raise build_size_error(MAX_PIXEL_COUNT) from error
     except (OSError, SyntaxError, ValueError, struct.error) as error:
         raise InvalidInputError(
             "file is not a complete JPEG or PNG image.", ErrorCode.INVALID_IMAGE, field="file"
