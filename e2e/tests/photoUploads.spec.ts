@@ -109,9 +109,13 @@ test('an upload that times out after it was stored is one photo after two retrie
   await session.send('Fetch.enable', {
     patterns: [{ urlPattern: UPLOAD_URL, requestStage: 'Response' }],
   });
-  session.on('Fetch.requestPaused', async ({ requestId }) => {
-    lostResponseCount += 1;
-    await session.send('Fetch.failRequest', { requestId, errorReason: 'TimedOut' });
+  session.on('Fetch.requestPaused', async ({ requestId, request }) => {
+    if (request.method === 'POST') {
+      lostResponseCount += 1;
+      await session.send('Fetch.failRequest', { requestId, errorReason: 'TimedOut' });
+    } else {
+      await session.send('Fetch.continueRequest', { requestId });
+    }
   });
   await getButton(page, 'Add photos').click();
   await chooseFromLibrary(page, buildImageFiles(1));

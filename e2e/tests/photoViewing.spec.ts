@@ -25,7 +25,7 @@ test.beforeEach(async ({ page, admin }) => {
 
 test('a swipe shows the next photo with its position, date and uploader', async ({ page }) => {
   await getButton(page, /19 Apr 2024/).click();
-  await getFullSizePhoto(page).waitFor();
+  await expectImageLoaded(getFullSizePhoto(page), 600);
 
   await dragFingers(page, [300, 20]);
 
@@ -48,7 +48,7 @@ test('a double tap zooms in, and a pinch zooms back out', async ({ page }) => {
 
 test('a drag pans a zoomed photo instead of paging', async ({ page }) => {
   await getButton(page, /10 Feb 2024/).click();
-  await getFullSizePhoto(page).waitFor();
+  await expectImageLoaded(getFullSizePhoto(page), 600);
   await dragFingers(page, [150, 10], [170, 310]);
   await expect.poll(() => getZoomScale(page)).toBeGreaterThan(2);
   const getLeftEdge = async () => (await getFullSizePhoto(page).boundingBox())!.x;

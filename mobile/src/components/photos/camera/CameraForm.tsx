@@ -23,7 +23,9 @@ export function CameraForm({ maxCount, onDone }: CameraRequest): ReactNode {
   const [hasMountError, setHasMountError] = useState(false);
   const form = useForm({ defaultValues: { drafts: [] as PhotoDraft[] } });
   const { value, onChange } = useController({ control: form.control, name: 'drafts' }).field;
-  const { submitForm, isSaved } = useFormSubmit(form, async ({ drafts }) => onDone(drafts));
+  const { submitForm, isSaved } = useFormSubmit(form, async ({ drafts }) => {
+    await onDone(drafts);
+  });
 
   return (
     <MediaScreen>
