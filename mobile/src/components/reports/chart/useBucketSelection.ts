@@ -34,6 +34,10 @@ export function useBucketSelection(findNearestBucket: (x: number) => number): Bu
     selectBucket(event);
   }
 
+  function endDrag(): void {
+    setIsDragging(false);
+  }
+
   useEffect(() => {
     if (selectedIndex !== null) {
       playSelectionHaptic();
@@ -47,20 +51,23 @@ export function useBucketSelection(findNearestBucket: (x: number) => number): Bu
     }
   }, [selectedIndex, isDragging]);
 
-  const dragConfig = {
-    disableReanimated: true,
-    onActivate: startDrag,
-    onUpdate: selectBucket,
-    onDeactivate: () => setIsDragging(false),
-  };
   const horizontalDrag = usePanGesture({
-    ...dragConfig,
+    runOnJS: true,
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    onActivate: startDrag,
+    onUpdate: selectBucket,
+    onDeactivate: endDrag,
   });
-  const dragAfterHold = usePanGesture({ ...dragConfig, activateAfterLongPress: HOLD_DELAY_MS });
+  const dragAfterHold = usePanGesture({
+    runOnJS: true,
+    activateAfterLongPress: HOLD_DELAY_MS,
+    onActivate: startDrag,
+    onUpdate: selectBucket,
+    onDeactivate: endDrag,
+  });
   const tap = useTapGesture({
-    disableReanimated: true,
+    runOnJS: true,
     maxDistance: DRAG_THRESHOLD,
     onActivate: selectBucket,
   });
