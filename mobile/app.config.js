@@ -1,7 +1,8 @@
-const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+const { AndroidConfig, withAndroidManifest, withGradleProperties } = require('expo/config-plugins');
 
 const BRAND_COLOR = '#1560DB';
 const APP_ID = 'app.vezne';
+const WHATSAPP_SCHEME = 'whatsapp';
 
 const USAGE_TEXTS = {
   en: {
@@ -48,6 +49,22 @@ function disableDocumentScanner(config) {
   });
 }
 
+/** Lets Linking.canOpenURL detect WhatsApp on Android. */
+function addWhatsAppQuery(config) {
+  return withAndroidManifest(config, (manifestConfig) => {
+    const { queries } = manifestConfig.modResults.manifest;
+    const intent = {
+      action: [{ $: { 'android:name': 'android.intent.action.VIEW' } }],
+      data: [{ $: { 'android:scheme': WHATSAPP_SCHEME } }],
+    };
+    // A prebuild over an existing project applies each plugin again.
+    if (!JSON.stringify(queries).includes(WHATSAPP_SCHEME)) {
+      queries.push({ intent: [intent] });
+    }
+    return manifestConfig;
+  });
+}
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Vezne',
@@ -63,7 +80,7 @@ module.exports = {
     bundleIdentifier: APP_ID,
     associatedDomains: listAssociatedDomains(),
     // The plugins below keep these texts in place of their defaults.
-    infoPlist: { ...USAGE_TEXTS.en, LSApplicationQueriesSchemes: ['whatsapp'] },
+    infoPlist: { ...USAGE_TEXTS.en, LSApplicationQueriesSchemes: [WHATSAPP_SCHEME] },
   },
   android: {
     package: APP_ID,
@@ -85,7 +102,6 @@ module.exports = {
       'expo-camera',
       { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
     ],
-    disableDocumentScanner,
     'expo-image',
     ['expo-image-picker', { microphonePermission: false }],
     'expo-local-authentication',
@@ -109,5 +125,7 @@ module.exports = {
         dark: { backgroundColor: '#0E1116' },
       },
     ],
+    addWhatsAppQuery,
+    disableDocumentScanner,
   ],
 };

@@ -31,6 +31,9 @@ const EXPECTED_USAGE_KEYS = [
 
 const DEV_CLIENT_USAGE_KEY = 'NSLocalNetworkUsageDescription';
 
+const APP_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+const INFO_PLIST_PATH = 'ios/Vezne/Info.plist';
+
 const projectDirectory = mkdtempSync(path.join(tmpdir(), 'vezne-prebuild-'));
 
 function readProjectFile(relativePath) {
@@ -42,17 +45,12 @@ async function readAndroidManifest(relativePath) {
   return (await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath)).manifest;
 }
 
-function readAppManifest() {
-  return readAndroidManifest('android/app/src/main/AndroidManifest.xml');
-}
-
 /** Merge the app's permissions with those of the npm packages, as Gradle does. */
 async function listAndroidPermissions() {
   const libraryPaths = globSync('node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml');
-  const manifests = await Promise.all([
-    readAppManifest(),
-    ...libraryPaths.map(readAndroidManifest),
-  ]);
+  const manifests = await Promise.all(
+    [APP_MANIFEST_PATH, ...libraryPaths].map(readAndroidManifest),
+  );
   const permissions = manifests.flatMap((manifest) => manifest['uses-permission'] ?? []);
   const removed = permissions.filter(({ $: attributes }) => attributes['tools:node'] === 'remove');
   const collectNames = (elements) =>
@@ -95,7 +93,7 @@ test('Android declares only the permissions that the app uses', async () => {
 });
 
 test('Android backup is off', async () => {
-  const [application] = (await readAppManifest()).application;
+  const [application] = (await readAndroidManifest(APP_MANIFEST_PATH)).application;
   assert.equal(application.$['android:allowBackup'], 'false');
 });
 
@@ -108,10 +106,16 @@ test('the document scanner is left out of the Android build', () => {
   assert.match(readProjectFile('android/gradle.properties'), /document-scanner-enabled=false/);
 });
 
-test('iOS declares only the usage texts that the app needs', () => {
-  const releaseKeys = listUsageKeys('ios/Vezne/Info.plist').filter(
-    (key) => key !== DEV_CLIENT_USAGE_KEY,
+test('both apps can detect WhatsApp', () => {
+  assert.match(readProjectFile(APP_MANIFEST_PATH), /<queries>.*scheme="whatsapp".*<\/queries>/s);
+  assert.match(
+    readProjectFile(INFO_PLIST_PATH),
+    /QueriesSchemes<\/key>\s*<array>\s*<string>whatsapp</,
   );
+});
+
+test('iOS declares only the usage texts that the app needs', () => {
+  const releaseKeys = listUsageKeys(INFO_PLIST_PATH).filter((key) => key !== DEV_CLIENT_USAGE_KEY);
   assert.deepEqual(releaseKeys, EXPECTED_USAGE_KEYS);
 });
 

@@ -14,6 +14,7 @@ from sqlalchemy import select
 from sqlalchemy.exc import DBAPIError
 
 from vezne.app import create_production_app
+from vezne.clinics.commands import clinics_cli
 from vezne.clinics.models import Clinic
 from vezne.database import Database
 from vezne.log_format import configure_logging
@@ -27,6 +28,7 @@ from vezne.settings import DatabaseSettings, Settings, load_settings
 SHUTDOWN_TIMEOUT_SECONDS = 30
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli.add_typer(clinics_cli, name="clinics")
 
 
 @contextmanager
