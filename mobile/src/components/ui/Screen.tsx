@@ -1,6 +1,6 @@
 import { YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_BUTTON_CLEARANCE, space } from '@/theme/metrics';
@@ -32,19 +32,22 @@ export function useContentPadding(hasFloatingButton = false): {
   };
 }
 
-export interface ScreenScrollViewProps extends ScreenProps {
+export interface ScreenScrollViewProps extends ScreenProps, Pick<ScrollViewProps, 'onScroll'> {
   onRefresh?: () => Promise<unknown>;
   hasFloatingButton?: boolean;
 }
 
 export function ScreenScrollView({
   onRefresh,
+  onScroll,
   hasFloatingButton,
   children,
 }: ScreenScrollViewProps): ReactNode {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      onScroll={onScroll}
+      scrollEventThrottle={50}
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={{ gap: space.md, ...useContentPadding(hasFloatingButton) }}
     >

@@ -25,13 +25,21 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-function SheetContent({ title, icon, isFullHeight, onClose, children }: SheetProps): ReactNode {
+function SheetContent({
+  isOpen,
+  title,
+  icon,
+  isFullHeight,
+  onClose,
+  children,
+}: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const maxHeight = useWindowDimensions().height - insets.top - space.lg;
   return (
     <YStack
+      aria-hidden={!isOpen}
       maxHeight={maxHeight}
       height={isFullHeight ? maxHeight : undefined}
       paddingBottom={Math.max(keyboardHeight, insets.bottom)}
