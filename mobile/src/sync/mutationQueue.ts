@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
-import { listChangedFields, pickFields } from '@/utils/objects';
+import { pickFields } from '@/utils/objects';
+import { listPatchFields } from '@/utils/patches';
 
 import { ENTITY_CONFIGS, type QueuedEntity, type QueuedRecords } from './entities';
 import { isUnsent, type Mutation, type MutationOf } from './mutation';
@@ -43,13 +44,13 @@ export async function enqueueUpdate<Entity extends QueuedEntity>(
   previousRecord: QueuedRecords[Entity],
   newValues: Partial<QueuedRecords[Entity]>,
 ): Promise<void> {
-  const changedFields = listChangedFields(previousRecord, newValues);
+  const changedFields = listPatchFields(
+    previousRecord,
+    newValues,
+    ENTITY_CONFIGS[entity].fieldGroup,
+  );
   if (changedFields.length === 0) {
     return;
-  }
-  const { fieldGroup = [] } = ENTITY_CONFIGS[entity];
-  if (fieldGroup.some((field) => changedFields.includes(field))) {
-    changedFields.push(...fieldGroup);
   }
   const record = { ...previousRecord, ...newValues };
   const previousValues = pickFields(previousRecord, changedFields);

@@ -22,10 +22,16 @@ export function DetailRow({ icon, label, value, onPress }: DetailRowProps): Reac
   const content = (
     <>
       <Icon icon={icon} color="textSecondary" size={18} />
-      <Text color="textSecondary" style={{ maxWidth: '50%' }}>
+      <Text color="textSecondary" style={{ maxWidth: '50%', flexShrink: 0 }}>
         {label}
       </Text>
-      <Text flex={1} weight="medium" align="right" color={onPress ? 'primary' : 'text'}>
+      <Text
+        flex={1}
+        weight="medium"
+        align="right"
+        color={onPress ? 'primary' : 'text'}
+        style={{ minWidth: 0 }}
+      >
         {value}
       </Text>
     </>

@@ -1,7 +1,7 @@
 import { Sheet as TamaguiSheet } from '@tamagui/sheet';
 import { XStack, YStack } from '@tamagui/stacks';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -78,6 +78,11 @@ function SheetContent({
 export function Sheet(props: SheetProps): ReactNode {
   const { isOpen, onClose, title, isFullHeight } = props;
   const transition = useReducedMotion() ? 'instant' : 'quick';
+  // Tamagui mounts the content of a sheet that was never opened, which would focus its input.
+  const [hasOpened, setHasOpened] = useState(isOpen);
+  if (isOpen && !hasOpened) {
+    setHasOpened(true);
+  }
   const handleBackPress = useEffectEvent(() => {
     onClose();
     return true;
@@ -93,6 +98,9 @@ export function Sheet(props: SheetProps): ReactNode {
     }
   }, [isOpen]);
 
+  if (!hasOpened) {
+    return null;
+  }
   return (
     <TamaguiSheet
       modal
