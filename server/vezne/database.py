@@ -7,7 +7,7 @@ from typing import Any
 from uuid import UUID
 
 import asyncpg
-from sqlalchemy import URL, make_url, text
+from sqlalchemy import text
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import (
@@ -19,6 +19,9 @@ from sqlalchemy.ext.asyncio import (
 
 REQUEST_ROLE = "vezne_request"
 ROUTING_ROLE = "vezne_routing"
+
+# Selects the driver only. asyncpg parses DATABASE_URL as `dsn`, which supports `?sslmode=`.
+DRIVER_URL = "postgresql+asyncpg://"
 
 CONNECTION_ERRORS = (
     ConnectionError,
@@ -42,15 +45,12 @@ def is_connection_error(error: Exception) -> bool:
     return isinstance(error, CONNECTION_ERRORS)
 
 
-def build_driver_url(database_url: str) -> URL:
-    return make_url(database_url).set(drivername="postgresql+asyncpg")
-
-
 def create_role_engine(database_url: str, role: str, pool_size: int) -> AsyncEngine:
     # The role is set when the connection opens: SET LOCAL ROLE would end with each commit.
     return create_async_engine(
-        build_driver_url(database_url),
+        DRIVER_URL,
         connect_args={
+            "dsn": database_url,
             "server_settings": {"role": role, "application_name": role, "jit": "off"},
             "timeout": 10,
         },

@@ -47,7 +47,7 @@ export async function enqueueUpdate<Entity extends QueuedEntity>(
   const changedFields = listPatchFields(
     previousRecord,
     newValues,
-    ENTITY_CONFIGS[entity].fieldGroup,
+    ENTITY_CONFIGS[entity].fieldGroup ?? [],
   );
   if (changedFields.length === 0) {
     return;

@@ -7,7 +7,7 @@ from alembic.config import Config
 from sqlalchemy import Connection
 from sqlalchemy.ext.asyncio import create_async_engine
 
-from vezne.database import build_driver_url
+from vezne.database import DRIVER_URL
 
 
 async def run_alembic(database_url: str, run_command: Callable[[Config], object]) -> None:
@@ -18,7 +18,7 @@ async def run_alembic(database_url: str, run_command: Callable[[Config], object]
         config.set_main_option("script_location", "vezne:migrations")
         run_command(config)
 
-    engine = create_async_engine(build_driver_url(database_url))
+    engine = create_async_engine(DRIVER_URL, connect_args={"dsn": database_url})
     try:
         async with engine.begin() as connection:
             await connection.run_sync(run_with_connection)
