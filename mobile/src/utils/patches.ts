@@ -5,7 +5,7 @@ export type Patch<Fields> = Partial<Fields> & { expected_values: Partial<Fields>
 /** List the fields of newFields that changed. A change to any field of fieldGroup adds them all. */
 export function listPatchFields<Fields extends object>(
   previousFields: Fields,
-  newFields: Fields,
+  newFields: Partial<Fields>,
   fieldGroup: string[],
 ): string[] {
   // Compared as JSON, because a form holds its own copy of an array.

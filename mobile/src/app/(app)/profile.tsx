@@ -1,7 +1,5 @@
-import { YStack } from '@tamagui/stacks';
 import Hospital from 'lucide-react-native/icons/hospital';
 import IdCard from 'lucide-react-native/icons/id-card';
-import Mail from 'lucide-react-native/icons/mail';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -9,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_LENGTHS } from '@/api/generated/limits';
 import { FormExitGuard } from '@/components/common/FormExitGuard';
-import { Avatar } from '@/components/ui/Avatar';
+import { MemberHeader } from '@/components/staff/MemberHeader';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
@@ -35,9 +33,7 @@ export default function ProfileScreen(): ReactNode {
       <FormScrollView
         footer={<Button label={t('common.save')} isLoading={isSaving} onPress={submitForm} />}
       >
-        <YStack alignItems="center" paddingVertical="sm">
-          <Avatar name={member.name} size={88} />
-        </YStack>
+        <MemberHeader member={member} />
         <FormTextField
           control={form.control}
           name="name"
@@ -54,7 +50,6 @@ export default function ProfileScreen(): ReactNode {
           onSubmitEditing={submitForm}
         />
         <RowGroup>
-          <DetailRow icon={Mail} label={t('staff.email')} value={member.email} />
           <DetailRow
             icon={IdCard}
             label={t('staff.role')}

@@ -1,8 +1,6 @@
-import { YStack } from '@tamagui/stacks';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import IdCard from 'lucide-react-native/icons/id-card';
-import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,15 +8,13 @@ import { AdminWriteBanner } from '@/components/common/AdminWriteBanner';
 import { RecordFallbackScreen } from '@/components/common/QueryFallback';
 import { SignOutMemberButton } from '@/components/security/SignOutMemberButton';
 import { MemberActions } from '@/components/staff/MemberActions';
+import { MemberHeader } from '@/components/staff/MemberHeader';
 import { MemberStatusBanner } from '@/components/staff/MemberStatus';
 import { RetryInvitationButton } from '@/components/staff/RetryInvitationButton';
-import { Avatar } from '@/components/ui/Avatar';
 import { RowGroup } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { StackHeader } from '@/components/ui/Header';
-import { openExternalUrl } from '@/components/ui/navigation';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { useMe } from '@/hooks/useMe';
 import { useMembers } from '@/hooks/useMembers';
 import { getMemberStatus, listStaff } from '@/utils/staff';
@@ -41,23 +37,10 @@ export default function MemberScreen(): ReactNode {
       <StackHeader title={t('staff.memberTitle')} />
       <ScreenScrollView onRefresh={query.refetch}>
         <AdminWriteBanner />
-        <YStack alignItems="center" gap="md" paddingVertical="sm">
-          <Avatar name={member.name} size={88} />
-          <Text role="heading" variant="heading" align="center">
-            {member.name}
-          </Text>
-        </YStack>
+        <MemberHeader member={member} />
         <MemberStatusBanner member={member} />
         {status === 'invitationFailed' && <RetryInvitationButton member={member} />}
         <RowGroup>
-          {member.email !== null && (
-            <DetailRow
-              icon={Mail}
-              label={t('staff.email')}
-              value={member.email}
-              onPress={() => openExternalUrl(`mailto:${member.email}`)}
-            />
-          )}
           <DetailRow
             icon={IdCard}
             label={t('staff.role')}

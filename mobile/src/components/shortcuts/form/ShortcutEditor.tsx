@@ -6,18 +6,14 @@ import {
   type FieldDescription,
   OnlineConflictSheet,
 } from '@/components/common/OnlineConflictSheet';
-import { Button } from '@/components/ui/Button';
-import { useCanWriteOnline } from '@/hooks/useIsOnline';
+import { OnlineDeleteButton } from '@/components/common/OnlineDeleteButton';
 import { useOnlineEdit } from '@/hooks/useOnlineEdit';
-import { showErrorToast } from '@/hooks/useOnlineWrite';
 import {
   type EditableShortcutFields,
   useDeleteShortcut,
   useUpdateShortcut,
 } from '@/hooks/useShortcutWrites';
 import { useFormat } from '@/i18n/useFormat';
-import { requestConfirmation } from '@/stores/confirmation';
-import { showToast } from '@/stores/toast';
 import { getSignedAmount } from '@/utils/money';
 
 import { ShortcutForm } from './ShortcutForm';
@@ -30,7 +26,6 @@ export interface ShortcutEditorProps {
 export function ShortcutEditor({ shortcut }: ShortcutEditorProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const canWrite = useCanWriteOnline();
   const { id, sort: _sort, ...initialFields } = shortcut;
   const deletion = useDeleteShortcut();
   const { saveFields, conflict } = useOnlineEdit({
@@ -51,21 +46,6 @@ export function ShortcutEditor({ shortcut }: ShortcutEditorProps): ReactNode {
     ];
   }
 
-  async function handleRemove(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('shortcuts.remove.title', { label: shortcut.label }),
-      message: t('shortcuts.remove.message'),
-      confirmLabel: t('shortcuts.remove.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      deletion.mutate(id, {
-        onSuccess: () => showToast({ message: t('shortcuts.remove.done') }),
-        onError: showErrorToast,
-      });
-    }
-  }
-
   return (
     <ShortcutForm
       title={t('shortcuts.editTitle')}
@@ -73,13 +53,16 @@ export function ShortcutEditor({ shortcut }: ShortcutEditorProps): ReactNode {
       isDeleted={deletion.isSuccess}
       onSave={saveFields}
     >
-      <Button
-        isCompact
-        variant="destructiveText"
+      <OnlineDeleteButton
         label={t('shortcuts.remove.action')}
-        disabled={!canWrite}
-        isLoading={deletion.isPending}
-        onPress={handleRemove}
+        confirmation={{
+          title: t('shortcuts.remove.title', { label: shortcut.label }),
+          message: t('shortcuts.remove.message'),
+          confirmLabel: t('shortcuts.remove.confirm'),
+        }}
+        successMessage={t('shortcuts.remove.done')}
+        deletion={deletion}
+        recordId={id}
       />
       <OnlineConflictSheet conflict={conflict} describeFields={describeFields} />
     </ShortcutForm>

@@ -1,8 +1,9 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { scheduleOnUI } from 'react-native-worklets';
 
 import { Icon } from '@/components/ui/Icon';
 import { size } from '@/theme/metrics';
@@ -29,6 +30,11 @@ export function DragHandle({ id, label, dragSort, onMove }: DragHandleProps): Re
     onUpdate: ({ translationY }) => updateDrag(id, translationY),
     onFinalize: () => endDrag(id),
   });
+
+  // Going offline removes the handle, and a removed gesture may not be finalized.
+  const handleUnmount = useEffectEvent(() => scheduleOnUI(endDrag, id));
+  useEffect(() => () => handleUnmount(), []);
+
   return (
     <GestureDetector gesture={gesture}>
       <View

@@ -8,7 +8,7 @@ export const shortcuts = {
     message: 'Save the operations you record most, with their prices. Each then takes two taps.',
   },
   reorder: {
-    hint: 'Drag to reorder. Today shows the first six without scrolling.',
+    hint: 'Drag to reorder. Today shows the top six first.',
     handle: 'Reorder {{label}}',
     moveUp: 'Move up',
     moveDown: 'Move down',

@@ -2,7 +2,6 @@ export const staff = {
   title: 'Staff',
   memberTitle: 'Team member',
   you: 'You',
-  email: 'E-mail',
   role: 'Role',
   status: 'Status',
   access: 'Access',
@@ -20,11 +19,11 @@ export const staff = {
   notices: {
     invited: {
       title: 'Hasn’t signed in yet',
-      message: 'They open Vezne and sign in with the address below. There is no password.',
+      message: 'They open Vezne and sign in with this address. There is no password.',
     },
     invitationFailed: {
       title: 'Added, but the invitation didn’t go out',
-      message: 'They can still sign in with the address below. Let them know, or send it again.',
+      message: 'They can still sign in with this address. Let them know, or send it again.',
     },
     deactivated: {
       title: 'Can’t sign in',

@@ -2,7 +2,6 @@ export const staff = {
   title: 'Ekip',
   memberTitle: 'Ekip üyesi',
   you: 'Siz',
-  email: 'E-posta',
   role: 'Rol',
   status: 'Durum',
   access: 'Erişim',
@@ -16,11 +15,11 @@ export const staff = {
   notices: {
     invited: {
       title: 'Henüz giriş yapmadı',
-      message: 'Vezne’yi açıp aşağıdaki adresle giriş yapması yeterli. Şifre gerekmez.',
+      message: 'Vezne’yi açıp bu adresle giriş yapması yeterli. Şifre gerekmez.',
     },
     invitationFailed: {
       title: 'Ekibe eklendi ama davet gönderilemedi',
-      message: 'Yine de aşağıdaki adresle giriş yapabilir. Haber verin ya da yeniden gönderin.',
+      message: 'Yine de bu adresle giriş yapabilir. Haber verin ya da yeniden gönderin.',
     },
     deactivated: {
       title: 'Giriş yapamaz',
