@@ -16,6 +16,8 @@ import { useZoomState, ZoomableView, type ZoomState } from './ZoomableView';
 
 const PAGE_ANIMATION = { type: 'timing', duration: 220 } as const;
 const SWIPE_THRESHOLD = 12;
+// Mounts the current photo and one on each side. A decoded photo takes about 12 MB.
+const RENDER_WINDOW_SIZE = 2;
 
 /** Leave two-finger gestures and taps to the page. */
 function configureSwipe(gesture: CarouselPanGesture): void {
@@ -25,13 +27,12 @@ function configureSwipe(gesture: CarouselPanGesture): void {
 interface PhotoPageProps extends ZoomState {
   photo: Photo;
   viewport: Size;
-  isCurrent: boolean;
 }
 
-function PhotoPage({ photo, viewport, isCurrent, ...zoomState }: PhotoPageProps): ReactNode {
+function PhotoPage({ photo, viewport, ...zoomState }: PhotoPageProps): ReactNode {
   const { imageProps, isUnavailable, reloadPhoto } = useFullSizeSource(photo);
   return (
-    <View aria-hidden={!isCurrent}>
+    <View>
       <ZoomableView {...zoomState} bounds={{ viewport, content: fitSize(photo, viewport) }}>
         <FullSizePhoto photo={photo} imageProps={imageProps} />
       </ZoomableView>
@@ -66,20 +67,14 @@ export function PhotoPager({ photos, index, onIndexChange, viewport }: PhotoPage
       keyExtractor={({ id }) => id}
       defaultIndex={initialIndex}
       loop={false}
-      renderWindowSize={3}
+      renderWindowSize={RENDER_WINDOW_SIZE}
       animation={PAGE_ANIMATION}
       scrollEnabled={!isZoomed}
       style={viewport}
       onConfigurePanGesture={configureSwipe}
       onSnapToItem={onIndexChange}
       renderItem={({ item }) => (
-        <PhotoPage
-          photo={item}
-          viewport={viewport}
-          isCurrent={item === photos[index]}
-          zoom={zoom}
-          isZoomed={isZoomed}
-        />
+        <PhotoPage photo={item} viewport={viewport} zoom={zoom} isZoomed={isZoomed} />
       )}
     />
   );
