@@ -1,13 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import {
-  API_PORT,
-  API_URL,
-  APP_PORT,
-  APP_URL,
-  DATABASE_SUFFIX,
-  findChromium,
-} from './e2e/support/environment';
+import { APP_URL, buildWebServers, DATABASE_SUFFIX, findChromium } from './e2e/support/environment';
 import type { Appearance } from './e2e/support/screenshots';
 
 const VIEWPORTS: Record<string, { width: number; height: number }> = {
@@ -51,15 +44,5 @@ export default defineConfig<Appearance>({
       use: { deviceScaleFactor: 2, colorScheme: 'dark', language: 'tr', locale: 'tr-TR' },
     },
   ],
-  webServer: [
-    {
-      command: `poetry -C server run python -m dev --host 127.0.0.1 --port ${API_PORT} --database-suffix ${DATABASE_SUFFIX} --reset`,
-      url: `${API_URL}/health`,
-      timeout: 180_000,
-    },
-    {
-      command: `npx sirv mobile/dev/dist --single --etag --quiet --port ${APP_PORT}`,
-      url: APP_URL,
-    },
-  ],
+  webServer: buildWebServers(`--database-suffix ${DATABASE_SUFFIX} --reset`),
 });

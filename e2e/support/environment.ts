@@ -27,3 +27,21 @@ export function findChromium(): string {
   }
   return executablePath;
 }
+
+/** The real server, and the browser preview that `npm run build:preview` exports. */
+export function buildWebServers(serverOptions: string) {
+  const cwd = process.cwd();
+  return [
+    {
+      cwd,
+      command: `poetry -C server run python -m dev --host 127.0.0.1 --port ${API_PORT} ${serverOptions}`,
+      url: `${API_URL}/health`,
+      timeout: 180_000,
+    },
+    {
+      cwd,
+      command: `npx sirv mobile/dev/dist --single --etag --quiet --port ${APP_PORT}`,
+      url: APP_URL,
+    },
+  ];
+}

@@ -1,7 +1,9 @@
 import { useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
+import { i18n } from '@/i18n';
 import { playSuccessHaptic } from '@/services/haptics';
+import { hideToast, showToast } from '@/stores/toast';
 
 import { showErrorToast } from './useOnlineWrite';
 
@@ -10,6 +12,11 @@ export interface FormSubmit {
   isSaving: boolean;
   /** Pass to FormExitGuard, which then closes the screen. */
   isSaved: boolean;
+}
+
+/** The invalid field may be scrolled out of view. */
+function reportInvalidForm(): void {
+  showToast({ message: i18n.t('errors.invalidForm'), isError: true });
 }
 
 /**
@@ -28,6 +35,7 @@ export function useFormSubmit<Values extends FieldValues>(
       return;
     }
     isLocked.current = true;
+    hideToast();
     setStatus('saving');
     try {
       if ((await saveValues(values)) !== false) {
@@ -43,7 +51,7 @@ export function useFormSubmit<Values extends FieldValues>(
   }
 
   return {
-    submitForm: () => form.handleSubmit(saveOnce)(),
+    submitForm: () => form.handleSubmit(saveOnce, reportInvalidForm)(),
     isSaving: status === 'saving',
     isSaved: status === 'saved',
   };

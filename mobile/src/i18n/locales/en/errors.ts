@@ -6,6 +6,7 @@ export const errors = {
     'This phone couldn’t store the entry, so it is not saved. Free up some space and try again.',
   noAppForLink: 'No app on this phone can open that.',
   loadFailed: 'This didn’t load',
+  invalidForm: 'Not saved yet. Check what is marked in red.',
   amountRequired: 'Enter an amount above zero.',
   invalidEmail: 'Enter an address like name@clinic.com.',
   tooLong: 'Use at most {{maxLength}} characters. This has {{length}}.',

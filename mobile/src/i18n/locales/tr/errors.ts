@@ -3,6 +3,7 @@ export const errors = {
   storageWrite: 'Kayıt telefona yazılamadığı için kaydedilmedi. Yer açıp tekrar deneyin.',
   noAppForLink: 'Bu telefonda bunu açabilecek bir uygulama yok.',
   loadFailed: 'Yüklenemedi',
+  invalidForm: 'Henüz kaydedilmedi. Kırmızı uyarıya bakın.',
   amountRequired: 'Sıfırdan büyük bir tutar girin.',
   invalidEmail: 'ad@klinik.com gibi bir adres girin.',
   tooLong: 'En fazla {{maxLength}} karakter olabilir. Şu an {{length}} karakter.',
