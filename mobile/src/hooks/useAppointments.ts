@@ -62,11 +62,21 @@ export function useSchedule(centerDate: ClinicDate): Schedule {
   };
 }
 
-export function useOverlaps(candidate: OverlapCandidate): Appointment[] {
+export interface OverlapResult {
+  overlaps: Appointment[];
+  /** Whether a month that candidate covers is not cached and cannot be fetched. */
+  isIncomplete: boolean;
+}
+
+export function useOverlaps(candidate: OverlapCandidate): OverlapResult {
   const timeZone = useMe().clinic.time_zone;
-  const { getAppointments } = useSchedule(toClinicDate(candidate.starts_at, timeZone));
-  const lists = listCoveredDates(candidate, timeZone).map(getAppointments);
-  return findOverlaps(candidate, mergeAppointmentLists(lists));
+  const schedule = useSchedule(toClinicDate(candidate.starts_at, timeZone));
+  const dates = listCoveredDates(candidate, timeZone);
+  const unloadedQuery = schedule.findUnloadedQuery(dates);
+  return {
+    overlaps: findOverlaps(candidate, mergeAppointmentLists(dates.map(schedule.getAppointments))),
+    isIncomplete: unloadedQuery !== undefined && !unloadedQuery.isFetching,
+  };
 }
 
 export function useAppointment(appointmentId: string): RecordResult<AppointmentRead> {

@@ -178,6 +178,14 @@ describe('form', () => {
     await expectStored([{ kind: 'surgery' }, { kind: 'consultation' }]);
   });
 
+  it('says when overlaps cannot be checked', async () => {
+    server.setHandler('GET /appointments', () => buildError(429, 'rate_limited'));
+
+    await renderApp(NEW_AT_TEN);
+
+    expect(await screen.findByText(/can’t be checked/)).toBeOnTheScreen();
+  });
+
   it('removes the patient', async () => {
     await renderApp(`/appointments/${storeAppointment().id}/edit`);
 

@@ -3,9 +3,10 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { AppointmentRead } from '@/api/generated/api.schemas';
-import { MAX_LENGTHS } from '@/api/generated/limits';
 import { FormExitGuard } from '@/components/common/FormExitGuard';
 import { ReadOnlyBanner } from '@/components/common/ReadOnlyBanner';
+import { NoteField } from '@/components/notes/NoteField';
+import { PhotoField } from '@/components/photos/PhotoField';
 import { Button } from '@/components/ui/Button';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { StackHeader } from '@/components/ui/Header';
@@ -13,7 +14,9 @@ import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useMe } from '@/hooks/useMe';
+import { useQueuedPhotoCount } from '@/hooks/useUploads';
 import { hideToast } from '@/stores/toast';
+import { enqueuePhotos } from '@/sync/uploadQueue';
 import { isSameTimeRange } from '@/utils/appointmentTimes';
 
 import { APPOINTMENT_KINDS } from './appointmentAppearance';
@@ -28,11 +31,6 @@ import { OverlapSheet } from './OverlapSheet';
 import { ReminderField } from './ReminderField';
 import { TimeRangeFields } from './TimeRangeFields';
 import { useOverlapCheck } from './useOverlapCheck';
-
-import { NoteField } from '@/components/notes/NoteField';
-import { PhotoField } from '@/components/photos/PhotoField';
-import { useQueuedPhotoCount } from '@/hooks/useUploads';
-import { enqueuePhotos } from '@/sync/uploadQueue';
 
 export interface AppointmentFormProps {
   /** The stored appointment, or the defaults of a new one. It must not change while mounted. */
@@ -97,7 +95,7 @@ export function AppointmentForm({ appointment, isNew, onSave }: AppointmentFormP
         <AppointmentPatientField control={control} />
         <TimeRangeFields control={control} appointment={appointment} />
         <ReminderField control={control} />
-        <NoteField control={control} name="note" maxLength={MAX_LENGTHS.AppointmentCreate.note} />
+        <NoteField control={control} name="note" />
         <Controller
           control={control}
           name="photos"

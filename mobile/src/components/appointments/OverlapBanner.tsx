@@ -1,3 +1,4 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,13 +13,17 @@ export interface OverlapBannerProps {
   appointment: OverlapCandidate;
 }
 
-/** Renders nothing unless appointment overlaps another one. */
+/** Renders nothing if the time of appointment is free. */
 export function OverlapBanner({ appointment }: OverlapBannerProps): ReactNode {
   const { t } = useTranslation();
   const { formatTitle, formatTimeRange } = useAppointmentFormat();
-  const overlaps = useOverlaps(appointment);
+  const { overlaps, isIncomplete } = useOverlaps(appointment);
   if (overlaps.length === 0) {
-    return null;
+    return (
+      isIncomplete && (
+        <Banner icon={CloudOff} tone="amber" title={t('appointments.overlap.unchecked')} />
+      )
+    );
   }
   return (
     <Banner

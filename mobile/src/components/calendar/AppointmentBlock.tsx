@@ -2,6 +2,7 @@ import { YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import Animated, { clamp, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { getAppointmentAppearance } from '@/components/appointments/appointmentAppearance';
 import { useAppointmentFormat } from '@/components/appointments/useAppointmentFormat';
@@ -16,13 +17,22 @@ import type { ClinicDate } from '@/utils/clinicTime';
 import { BlockContent } from './BlockContent';
 import type { TimelineMetrics } from './timelineMetrics';
 
+const STICKY_CONTENT_MINUTES = 30;
+
 export interface AppointmentBlockProps {
   date: ClinicDate;
   block: TimelineBlock<Appointment>;
   metrics: TimelineMetrics;
+  /** The timeline's y coordinate at the top edge of the viewport. */
+  visibleTop: SharedValue<number>;
 }
 
-export function AppointmentBlock({ date, block, metrics }: AppointmentBlockProps): ReactNode {
+export function AppointmentBlock({
+  date,
+  block,
+  metrics,
+  visibleTop,
+}: AppointmentBlockProps): ReactNode {
   const { t } = useTranslation();
   const { formatTitle, formatSubtitle } = useAppointmentFormat();
   const { appointment, overlapCount, startMinute, endMinute } = block;
@@ -30,7 +40,12 @@ export function AppointmentBlock({ date, block, metrics }: AppointmentBlockProps
   const columnWidth = metrics.dayWidth / block.columnCount;
   const width = columnWidth * block.columnSpan;
   const height = (endMinute - startMinute) * metrics.minuteHeight;
-  const verticalSlop = Math.max(0, (size.touchTarget - height) / 2);
+  const top = startMinute * metrics.minuteHeight;
+  const maxContentShift = Math.max(0, height - STICKY_CONTENT_MINUTES * metrics.minuteHeight);
+  // The text of a long appointment stays in view while its start is scrolled away.
+  const stickyStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: clamp(visibleTop.get() - top, 0, maxContentShift) }],
+  }));
   // Blocks that share one column of a week are too narrow to be pressed one by one.
   const opensDay = metrics.isWeek && block.columnCount > 1;
   const labels = [
@@ -54,9 +69,9 @@ export function AppointmentBlock({ date, block, metrics }: AppointmentBlockProps
   return (
     <Touchable
       aria-label={labels.filter(Boolean).join(', ')}
-      hitSlop={{ top: verticalSlop, bottom: verticalSlop }}
+      hitSlop={{ bottom: Math.max(0, size.touchTarget - height) }}
       position="absolute"
-      top={startMinute * metrics.minuteHeight}
+      top={top}
       left={block.columnIndex * columnWidth}
       width={width}
       height={height}
@@ -69,7 +84,9 @@ export function AppointmentBlock({ date, block, metrics }: AppointmentBlockProps
         borderRadius={metrics.isWeek ? 6 : 10}
         backgroundColor={getTint(getAppointmentAppearance(appointment).tone)}
       >
-        <BlockContent block={block} width={width} />
+        <Animated.View style={stickyStyle}>
+          <BlockContent block={block} width={width} />
+        </Animated.View>
       </YStack>
     </Touchable>
   );

@@ -20,8 +20,9 @@ import type { TimelineBlock } from '@/utils/calendarLayout';
 import { getFirstName, getInitials } from '@/utils/names';
 
 /** The block width that each level of detail needs. */
-const MIN_WIDTHS = { firstName: 34, timeRange: 84, subtitle: 200 };
-const MIN_NOTE_MINUTES = 60;
+const MIN_WIDTHS = { initials: 20, firstName: 34, timeRange: 84, subtitle: 200 };
+/** A block of this length has room for a second title line and for the note. */
+const TALL_BLOCK_MINUTES = 60;
 
 export interface BlockContentProps {
   block: TimelineBlock<Appointment>;
@@ -32,25 +33,34 @@ function getTitleStyle(appointment: Appointment): TextStyle {
   return { flexShrink: 1, textDecorationLine: occupiesTime(appointment) ? 'none' : 'line-through' };
 }
 
+function shortenTitle(title: string, width: number): string {
+  if (width >= MIN_WIDTHS.firstName) {
+    return getFirstName(title);
+  }
+  return getInitials(width >= MIN_WIDTHS.initials ? title : getFirstName(title));
+}
+
 /** The most important icon comes first, because a narrow block clips the rest. */
 function BlockIcons({ block: { appointment, overlapCount }, width }: BlockContentProps): ReactNode {
   const { kind, status, syncStatus } = appointment;
   const { icon, tone } = getAppointmentAppearance(appointment);
   const size = width < MIN_WIDTHS.timeRange ? 11 : 13;
-  const hasSyncBadge = width >= MIN_WIDTHS.subtitle;
+  const isFullWidth = width >= MIN_WIDTHS.subtitle;
   return (
     <>
-      {!hasSyncBadge && syncStatus === 'rejected' && (
+      {!isFullWidth && syncStatus === 'rejected' && (
         <Icon icon={CircleAlert} color="red" size={size} />
       )}
       {overlapCount > 0 && <Icon icon={TriangleAlert} color={tone} size={size} />}
-      {!hasSyncBadge && syncStatus === 'pending' && (
+      {!isFullWidth && syncStatus === 'pending' && (
         <Icon icon={RefreshCw} color="amber" size={size} />
       )}
       {status !== 'scheduled' && (
         <Icon icon={STATUS_APPEARANCES[status].icon} color={tone} size={size} />
       )}
-      {kind === 'surgery' && <Icon icon={icon} color={tone} size={size} />}
+      {kind === 'surgery' && (isFullWidth || overlapCount === 0) && (
+        <Icon icon={icon} color={tone} size={size} />
+      )}
     </>
   );
 }
@@ -72,7 +82,7 @@ function NarrowContent(props: BlockContentProps): ReactNode {
         maxFontSizeMultiplier={1.2}
         style={[getTitleStyle(appointment), { letterSpacing: -0.3 }]}
       >
-        {hasName ? getFirstName(title) : getInitials(title)}
+        {shortenTitle(title, props.width)}
       </Text>
       <XStack flexWrap="wrap" justifyContent={alignment} gap={3}>
         <BlockIcons {...props} />
@@ -87,7 +97,8 @@ function WideContent(props: BlockContentProps): ReactNode {
   const { note, syncStatus } = appointment;
   const { tone } = getAppointmentAppearance(appointment);
   const isFullWidth = props.width >= MIN_WIDTHS.subtitle;
-  const showsNote = Boolean(note) && endMinute - startMinute >= MIN_NOTE_MINUTES;
+  const isTall = endMinute - startMinute >= TALL_BLOCK_MINUTES;
+  const showsNote = Boolean(note) && isTall;
 
   return (
     <YStack paddingTop="xs" paddingLeft={isFullWidth ? 10 : 7} paddingRight={isFullWidth ? 8 : 3}>
@@ -98,7 +109,7 @@ function WideContent(props: BlockContentProps): ReactNode {
           variant="caption"
           weight="semibold"
           color={tone}
-          numberOfLines={1}
+          numberOfLines={isTall ? 2 : 1}
           style={getTitleStyle(appointment)}
         >
           {formatTitle(appointment)}

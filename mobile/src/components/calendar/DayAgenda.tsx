@@ -10,13 +10,17 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useClinicTime } from '@/hooks/useClinicTime';
+import { useMe } from '@/hooks/useMe';
 import { findOverlaps } from '@/utils/appointments';
 
 import type { CalendarViewProps } from './calendarViewProps';
+import { useBooking } from './useBooking';
 
 /** The appointments of selectedDate, as a list. */
 export function DayAgenda({ selectedDate, schedule }: CalendarViewProps): ReactNode {
   const { t } = useTranslation();
+  const { isReadOnly } = useMe();
+  const { bookDate } = useBooking();
   const { formatDayHeading } = useClinicTime();
   const { formatTitle, formatSubtitle } = useAppointmentFormat();
   const appointments = schedule.getAppointments(selectedDate);
@@ -47,6 +51,11 @@ export function DayAgenda({ selectedDate, schedule }: CalendarViewProps): ReactN
           tone="green"
           title={t('appointments.calendar.empty')}
           message={t('appointments.calendar.emptyDay')}
+          action={{
+            label: t('appointments.new'),
+            disabled: isReadOnly,
+            onPress: () => bookDate(selectedDate),
+          }}
         />
       )}
     </Section>

@@ -9,7 +9,6 @@ import {
 import { Circle } from '@/components/ui/IconCircle';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useClinicTime } from '@/hooks/useClinicTime';
 import { useFormat } from '@/i18n/useFormat';
 import type { Appointment } from '@/sync/schedule';
 import { occupiesTime } from '@/utils/appointments';
@@ -48,6 +47,7 @@ export interface DayCellProps {
   date: ClinicDate;
   appointments: Appointment[];
   isSelected: boolean;
+  isToday: boolean;
   hasWeekday?: boolean;
   onPress: (date: ClinicDate) => void;
 }
@@ -57,12 +57,12 @@ export function DayCell({
   date,
   appointments,
   isSelected,
+  isToday,
   hasWeekday = false,
   onPress,
 }: DayCellProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const isToday = useClinicTime().today === date;
   const unselectedColors = isToday ? NUMBER_COLORS.today : NUMBER_COLORS.default;
   const { background, foreground } = isSelected ? NUMBER_COLORS.selected : unselectedColors;
   const marks = APPOINTMENT_KINDS.map((kind) => ({
@@ -81,15 +81,15 @@ export function DayCell({
       aria-selected={isSelected}
       flex={1}
       alignItems="center"
-      gap={3}
+      gap={2}
       paddingTop={3}
-      paddingBottom={hasWeekday ? 7 : 3}
+      paddingBottom={6}
       onPress={() => onPress(date)}
     >
       {hasWeekday && <WeekdayLabel date={date} />}
       <Circle
-        width={34}
-        height={34}
+        width={hasWeekday ? 36 : 32}
+        aspectRatio={1}
         borderWidth={isToday ? 1.5 : 0}
         borderColor="primary"
         backgroundColor={background}

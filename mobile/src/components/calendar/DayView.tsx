@@ -1,6 +1,7 @@
 import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 
+import { useClinicTime } from '@/hooks/useClinicTime';
 import { selectCalendarDate } from '@/stores/calendar';
 import { listPeriodDates } from '@/utils/dateRanges';
 
@@ -10,6 +11,8 @@ import { PeriodPager } from './PeriodPager';
 import { TimelinePage } from './TimelinePage';
 
 export function DayView({ selectedDate, schedule }: CalendarViewProps): ReactNode {
+  const { today } = useClinicTime();
+
   return (
     <>
       <PeriodPager
@@ -25,6 +28,7 @@ export function DayView({ selectedDate, schedule }: CalendarViewProps): ReactNod
                 date={date}
                 appointments={schedule.getAppointments(date)}
                 isSelected={date === pageDate}
+                isToday={date === today}
                 onPress={selectCalendarDate}
               />
             ))}

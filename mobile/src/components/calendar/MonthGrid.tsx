@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Calendar, type CalendarProps, type DateData } from 'react-native-calendars';
 
 import { Card } from '@/components/ui/Card';
+import { useClinicTime } from '@/hooks/useClinicTime';
 import { selectCalendarDate } from '@/stores/calendar';
 import type { Appointment } from '@/sync/schedule';
 import { EARLIEST_DATE } from '@/utils/clinicTime';
@@ -17,6 +18,8 @@ const THEME: CalendarProps['theme'] = { calendarBackground: 'transparent', weekV
 
 interface DayMarking {
   selected?: boolean;
+  /** In the clinic's zone. Calendar's own `state` uses the phone's zone. */
+  today?: boolean;
   appointments?: Appointment[];
 }
 
@@ -40,6 +43,7 @@ function MonthDay({ date, marking }: { date?: DateData; marking?: DayMarking }):
           date={date.dateString}
           appointments={marking?.appointments ?? []}
           isSelected={marking?.selected ?? false}
+          isToday={marking?.today ?? false}
           onPress={selectCalendarDate}
         />
       </XStack>
@@ -48,11 +52,16 @@ function MonthDay({ date, marking }: { date?: DateData; marking?: DayMarking }):
 }
 
 export function MonthGrid({ selectedDate, schedule }: CalendarViewProps): ReactNode {
+  const { today } = useClinicTime();
   const dates = listPeriodDates(selectedDate, 'month');
   const markedDates = Object.fromEntries<DayMarking>(
     dates.map((date) => [
       date,
-      { selected: date === selectedDate, appointments: schedule.getAppointments(date) },
+      {
+        selected: date === selectedDate,
+        today: date === today,
+        appointments: schedule.getAppointments(date),
+      },
     ]),
   );
 

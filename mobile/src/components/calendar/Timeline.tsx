@@ -1,6 +1,7 @@
 import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { useCurrentMinute } from '@/hooks/useClinicTime';
@@ -39,10 +40,15 @@ export function Timeline({ days, metrics, hasSlots }: TimelineProps): ReactNode 
     todayIndex !== -1 && !metrics.isWeek ? now.minuteOfDay : null,
   );
   const scrollProps = useTimelineScroll(initialMinute, revealedTime, metrics.minuteHeight);
+  const visibleTop = useSharedValue(scrollProps.contentOffset.y - TOP_PADDING);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    visibleTop.set(contentOffset.y - TOP_PADDING);
+  });
 
   return (
-    <ScrollView
+    <Animated.ScrollView
       {...scrollProps}
+      onScroll={handleScroll}
       showsVerticalScrollIndicator={false}
       refreshControl={<PullToRefresh onRefresh={() => invalidateRoot('appointments')} />}
       contentContainerStyle={{ paddingTop: TOP_PADDING, paddingBottom: FLOATING_BUTTON_CLEARANCE }}
@@ -57,6 +63,7 @@ export function Timeline({ days, metrics, hasSlots }: TimelineProps): ReactNode 
                 key={block.appointment.id}
                 date={date}
                 block={block}
+                visibleTop={visibleTop}
                 metrics={metrics}
               />
             ))}
@@ -66,6 +73,6 @@ export function Timeline({ days, metrics, hasSlots }: TimelineProps): ReactNode 
           </View>
         ))}
       </XStack>
-    </ScrollView>
+    </Animated.ScrollView>
   );
 }

@@ -1,6 +1,7 @@
 import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 
+import { useClinicTime } from '@/hooks/useClinicTime';
 import { selectCalendarDate, selectCalendarPeriod } from '@/stores/calendar';
 import type { ClinicDate } from '@/utils/clinicTime';
 import { listPeriodDates } from '@/utils/dateRanges';
@@ -17,6 +18,8 @@ function openDay(date: ClinicDate): void {
 }
 
 export function WeekView({ selectedDate, schedule }: CalendarViewProps): ReactNode {
+  const { today } = useClinicTime();
+
   function renderPage(pageDate: ClinicDate, isCurrent: boolean): ReactNode {
     const dates = listPeriodDates(pageDate, 'week');
     return (
@@ -33,6 +36,7 @@ export function WeekView({ selectedDate, schedule }: CalendarViewProps): ReactNo
               date={date}
               appointments={schedule.getAppointments(date)}
               isSelected={false}
+              isToday={date === today}
               onPress={openDay}
             />
           ))}

@@ -12,7 +12,13 @@ type ScrollTarget = Pick<WallTime, 'minuteOfDay'>;
 
 export interface TimelineScrollProps {
   ref: RefObject<ComponentRef<typeof ScrollView> | null>;
+  /** Keeps the first frame from showing midnight. */
+  contentOffset: { x: number; y: number };
   onContentSizeChange: () => void;
+}
+
+function getScrollOffset({ minuteOfDay }: ScrollTarget, minuteHeight: number): number {
+  return Math.max(0, minuteOfDay - LEAD_MINUTES) * minuteHeight;
 }
 
 /**
@@ -26,21 +32,26 @@ export function useTimelineScroll(
 ): TimelineScrollProps {
   const ref = useRef<ComponentRef<typeof ScrollView>>(null);
   const lastTarget = useRef<ScrollTarget | null>(null);
+  const [initialTarget] = useState<ScrollTarget>(revealedTime ?? { minuteOfDay: initialMinute });
   const [hasLayout, setHasLayout] = useState(false);
   // A screen that a form covers may be detached, and then ignores scrollTo.
   const canScroll = useIsFocused() && hasLayout;
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
-    const target = revealedTime ?? lastTarget.current ?? { minuteOfDay: initialMinute };
+    const target = revealedTime ?? lastTarget.current ?? initialTarget;
     if (canScroll && target !== lastTarget.current) {
       ref.current?.scrollTo({
-        y: Math.max(0, target.minuteOfDay - LEAD_MINUTES) * minuteHeight,
+        y: getScrollOffset(target, minuteHeight),
         animated: lastTarget.current !== null && !isMotionReduced,
       });
       lastTarget.current = target;
     }
-  }, [canScroll, initialMinute, isMotionReduced, minuteHeight, revealedTime]);
+  }, [canScroll, initialTarget, isMotionReduced, minuteHeight, revealedTime]);
 
-  return { ref, onContentSizeChange: () => setHasLayout(true) };
+  return {
+    ref,
+    contentOffset: { x: 0, y: getScrollOffset(initialTarget, minuteHeight) },
+    onContentSizeChange: () => setHasLayout(true),
+  };
 }

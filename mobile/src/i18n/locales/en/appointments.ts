@@ -58,6 +58,7 @@ export const appointments = {
     message_other: '{{time}} runs into {{count}} other appointments.',
     notice_one: 'Overlaps another appointment',
     notice_other: 'Overlaps {{count}} other appointments',
+    unchecked: 'Overlaps on this date can’t be checked right now',
     badge: 'Overlaps',
     changeTime: 'Change time',
     saveAnyway: 'Save anyway',

@@ -54,10 +54,11 @@ export const appointments = {
   },
   overlap: {
     title: 'Bu saatte çakışma var',
-    message_one: '{{time}} başka bir randevuyla çakışıyor.',
+    message_one: '{{time}} arası başka bir randevuyla çakışıyor.',
     message_other: '{{time}} arası {{count}} randevuyla çakışıyor.',
     notice_one: 'Başka bir randevuyla çakışıyor',
     notice_other: '{{count}} randevuyla çakışıyor',
+    unchecked: 'Bu tarihteki çakışmalar şu an kontrol edilemiyor',
     badge: 'Çakışıyor',
     changeTime: 'Saati değiştir',
     saveAnyway: 'Yine de kaydet',
