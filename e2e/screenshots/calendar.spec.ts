@@ -2,14 +2,10 @@ import type { Page } from '@playwright/test';
 
 import type { ApiClient } from '../support/apiClient';
 import { getButton, getVisibleText } from '../support/app';
-import {
-  type AppointmentOptions,
-  createAppointment,
-  pickFieldValue,
-  setCalendarClock,
-} from '../support/calendar';
+import { type AppointmentOptions, createAppointment, setCalendarClock } from '../support/calendar';
 import { expireTrial } from '../support/database';
 import { goOffline } from '../support/network';
+import { pickFieldValue } from '../support/pickers';
 import { test as base } from '../support/screenshots';
 
 const LONG_NAME = 'Muhammed Abdurrahman Karaosmanoğlu-Wittgenstein';
@@ -87,6 +83,8 @@ test('empty and offline', async ({ page, t, openCalendar, captureScreen }) => {
   await captureScreen('calendar-offline-pending');
   await getButton(page, t('appointments.calendar.previous.day')).click();
   await captureScreen('calendar-offline-not-cached');
+  await selectRadio(page, t('common.periods.month'));
+  await captureScreen('calendar-offline-six-rows');
 });
 
 test('loading', async ({ page, openCalendar, captureScreen }) => {

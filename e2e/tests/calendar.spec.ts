@@ -2,14 +2,12 @@ import type { Page } from '@playwright/test';
 
 import type { ApiClient } from '../support/apiClient';
 import { getButton, getVisibleText, pressDigits, signIn } from '../support/app';
-import {
-  createAppointment,
-  pickFieldValue,
-  setCalendarClock,
-  swipeHorizontally,
-} from '../support/calendar';
+import { createAppointment, setCalendarClock } from '../support/calendar';
 import { expect, test } from '../support/fixtures';
 import { goOffline, goOnline } from '../support/network';
+import { buildImageFiles, chooseFromLibrary } from '../support/photos';
+import { pickFieldValue } from '../support/pickers';
+import { dragFingers } from '../support/touch';
 
 test.use({ timezoneId: 'Europe/Berlin' });
 
@@ -101,9 +99,36 @@ test('a swipe on the timeline turns to the next day', async ({ page, admin }) =>
   await openCalendar(page, admin);
   await getButton(page, 'Book 22 Jan at 16:00').waitFor();
 
-  await swipeHorizontally(page, 340, 60, 500);
+  await dragFingers(page, [340, 60]);
 
   await expect(getButton(page, /^Luca Romano/)).toBeInViewport();
+});
+
+test('a surgery that began hours ago still shows its patient', async ({ page, admin }) => {
+  await createAppointment(admin, '08:00', 540, { kind: 'surgery', patientName: 'Jonas Weber' });
+
+  await openCalendar(page, admin);
+
+  await expect(page.getByRole('img', { name: /^Now, / })).toBeInViewport();
+  await expect(getVisibleText(page, 'Jonas Weber')).toBeInViewport();
+});
+
+test('a note and a photo from the form are stored with the appointment', async ({
+  page,
+  admin,
+}) => {
+  await openCalendar(page, admin);
+  await getButton(page, 'Add appointment').click();
+
+  await page.getByRole('textbox', { name: 'Note' }).fill('Bring the blood test.');
+  await getButton(page, 'Add photos').click();
+  await chooseFromLibrary(page, buildImageFiles(1));
+  await getButton(page, /^Remove photo/).waitFor();
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(() => admin.listItems('/appointments'))
+    .toMatchObject([{ note: 'Bring the blood test.', photo_count: 1 }]);
 });
 
 test("times stay in the clinic's zone across the phone's clock change", async ({ page, admin }) => {
@@ -133,9 +158,9 @@ test('31 May 2027 is in the sixth row of its month', async ({ page, admin }) => 
 });
 
 test("Record payment links the payment to the appointment's patient", async ({ page, admin }) => {
-  await createAppointment(admin, '15:00', 60, { patientName: 'Luca Romano' });
-  await openCalendar(page, admin);
-  await getButton(page, /^Luca Romano/).click();
+  const { id } = await createAppointment(admin, '15:00', 60, { patientName: 'Luca Romano' });
+  await signIn(page, admin);
+  await page.goto(`/appointments/${id}`);
 
   await getButton(page, 'Record payment').click();
   await pressDigits(page, '500');

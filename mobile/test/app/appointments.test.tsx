@@ -1,6 +1,8 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { AppointmentRead } from '@/api/generated/api.schemas';
+import { getServices } from '@/services/registry';
+import { resetCalendar } from '@/stores/calendar';
 import { buildTimeRange } from '@/utils/appointmentTimes';
 
 import { buildError, server } from '../fakes/server';
@@ -32,11 +34,13 @@ async function pressRadio(name: string) {
 async function pickTime(fieldName: RegExp, time: string) {
   await pressButton(fieldName);
   await fireEvent.changeText(await screen.findByTestId('date-time-input'), `2020-01-01T${time}`);
-  await pressButton('Select');
 }
 
 beforeEach(() => {
+  resetCalendar();
   getCollection().buildRow = buildAppointment;
+  // Android's presentation. The end-to-end tests use the inline one.
+  getServices().dateTimePicker.presentation = 'dialog';
 });
 
 describe('calendar', () => {

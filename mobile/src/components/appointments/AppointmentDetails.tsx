@@ -1,3 +1,4 @@
+import { XStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -10,6 +11,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { RowGroup } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { useMemberNames } from '@/hooks/useMembers';
 import type { Appointment } from '@/sync/schedule';
 
@@ -29,8 +31,14 @@ export function AppointmentDetails({ appointment }: AppointmentDetailsProps): Re
           hasChevron
           leading={<Avatar name={patientName} />}
           title={patientName}
-          subtitle={t('common.patient')}
-          trailing={<PatientBalanceBadges patientId={patientId} />}
+          subtitle={
+            <XStack flexWrap="wrap" alignItems="center" columnGap="sm">
+              <Text variant="caption" color="textSecondary">
+                {t('common.patient')}
+              </Text>
+              <PatientBalanceBadges patientId={patientId} />
+            </XStack>
+          }
           onPress={() => router.push(`/patients/${patientId}`)}
         />
       ) : (

@@ -3,13 +3,12 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryFallback } from '@/components/common/QueryFallback';
+import { SectionFallback } from '@/components/common/SectionFallback';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Row';
 import { LabeledGroup, Section } from '@/components/ui/Section';
-import { SkeletonRows } from '@/components/ui/Skeleton';
 import { usePatientAppointments } from '@/hooks/useAppointments';
 import { useClinicTime, useCurrentMinute } from '@/hooks/useClinicTime';
 import { useMe } from '@/hooks/useMe';
@@ -81,9 +80,7 @@ export function PatientAppointmentsSection({
           </RowGroup>
         </LabeledGroup>
       )}
-      {query.data === undefined && (
-        <QueryFallback query={query} skeleton={<SkeletonRows rowCount={1} />} />
-      )}
+      {query.data === undefined && <SectionFallback query={query} />}
       {query.data !== undefined && appointments.length === 0 && (
         <RowGroup>
           <Row

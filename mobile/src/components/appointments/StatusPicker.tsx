@@ -36,7 +36,7 @@ export function StatusPicker({ value, disabled, onChange }: StatusPickerProps): 
             key={status}
             role="radio"
             aria-checked={isSelected}
-            disabled={disabled}
+            disabled={disabled && !isSelected}
             flexGrow={1}
             flexShrink={1}
             alignItems="center"

@@ -10,6 +10,8 @@ export interface AppointmentFormat {
   formatTitle: (appointment: AppointmentRead) => string;
   /** "Consultation · 10:00–11:00", without the kind if that is the title. */
   formatSubtitle: (appointment: AppointmentRead) => string;
+  /** "10:00" */
+  formatStartTime: (range: TimeRange) => string;
   /** "10:00–11:00" */
   formatTimeRange: (range: TimeRange) => string;
   /** "1 h 30 min" */
@@ -24,10 +26,13 @@ export function useAppointmentFormat(): AppointmentFormat {
     return patient_name ?? t(`appointments.kinds.${kind}`);
   }
 
-  function formatTimeRange({ starts_at, ends_at }: TimeRange): string {
-    return [starts_at, ends_at]
-      .map((instant) => formatMinuteOfDay(toWallTime(instant, timeZone).minuteOfDay))
-      .join('–');
+  function formatStartTime({ starts_at }: TimeRange): string {
+    return formatMinuteOfDay(toWallTime(starts_at, timeZone).minuteOfDay);
+  }
+
+  function formatTimeRange(range: TimeRange): string {
+    const endTime = formatMinuteOfDay(toWallTime(range.ends_at, timeZone).minuteOfDay);
+    return `${formatStartTime(range)}–${endTime}`;
   }
 
   function formatSubtitle(appointment: AppointmentRead): string {
@@ -49,5 +54,5 @@ export function useAppointmentFormat(): AppointmentFormat {
       .join(' ');
   }
 
-  return { formatTitle, formatSubtitle, formatTimeRange, formatDuration };
+  return { formatTitle, formatSubtitle, formatStartTime, formatTimeRange, formatDuration };
 }

@@ -20,7 +20,7 @@ import type { TimelineBlock } from '@/utils/calendarLayout';
 import { getFirstName, getInitials } from '@/utils/names';
 
 /** The block width that each level of detail needs. */
-const MIN_WIDTHS = { initials: 20, firstName: 34, timeRange: 84, subtitle: 200 };
+const MIN_WIDTHS = { initials: 20, firstName: 34, startTime: 60, timeRange: 84, subtitle: 200 };
 /** A block of this length has room for a second title line and for the note. */
 const TALL_BLOCK_MINUTES = 60;
 
@@ -67,25 +67,32 @@ function BlockIcons({ block: { appointment, overlapCount }, width }: BlockConten
 
 function NarrowContent(props: BlockContentProps): ReactNode {
   const { appointment } = props.block;
-  const title = useAppointmentFormat().formatTitle(appointment);
+  const { formatTitle, formatStartTime } = useAppointmentFormat();
   const hasName = props.width >= MIN_WIDTHS.firstName;
+  const hasTime = props.width >= MIN_WIDTHS.startTime;
+  const { tone } = getAppointmentAppearance(appointment);
   const alignment = hasName ? 'flex-start' : 'center';
   return (
-    <YStack paddingTop={2} paddingLeft={hasName ? 3 : 0}>
+    <YStack margin={hasTime ? 3 : 0} paddingTop={2} paddingLeft={hasName ? 3 : 0}>
       <Text
         variant="label"
         weight="semibold"
-        color={getAppointmentAppearance(appointment).tone}
+        color={tone}
         align={hasName ? 'left' : 'center'}
         numberOfLines={1}
         ellipsizeMode="clip"
         maxFontSizeMultiplier={1.2}
         style={[getTitleStyle(appointment), { letterSpacing: -0.3 }]}
       >
-        {shortenTitle(title, props.width)}
+        {shortenTitle(formatTitle(appointment), props.width)}
       </Text>
-      <XStack flexWrap="wrap" justifyContent={alignment} gap={3}>
+      <XStack flexWrap="wrap" alignItems="center" justifyContent={alignment} gap={3}>
         <BlockIcons {...props} />
+        {hasTime && (
+          <Text variant="label" color={tone}>
+            {formatStartTime(appointment)}
+          </Text>
+        )}
       </XStack>
     </YStack>
   );
@@ -101,8 +108,8 @@ function WideContent(props: BlockContentProps): ReactNode {
   const showsNote = Boolean(note) && isTall;
 
   return (
-    <YStack paddingTop="xs" paddingLeft={isFullWidth ? 10 : 7} paddingRight={isFullWidth ? 8 : 3}>
-      <XStack alignItems="center" gap="xs">
+    <YStack paddingTop={6} paddingLeft={isFullWidth ? 10 : 7} paddingRight={isFullWidth ? 8 : 3}>
+      <XStack alignItems="flex-start" gap="xs">
         <BlockIcons {...props} />
         <Text
           flex={1}
@@ -110,7 +117,7 @@ function WideContent(props: BlockContentProps): ReactNode {
           weight="semibold"
           color={tone}
           numberOfLines={isTall ? 2 : 1}
-          style={getTitleStyle(appointment)}
+          style={[getTitleStyle(appointment), { marginTop: -2.5 }]}
         >
           {formatTitle(appointment)}
         </Text>

@@ -69,7 +69,9 @@ export function MonthGrid({ selectedDate, schedule }: CalendarViewProps): ReactN
     <Card paddingHorizontal={0} paddingTop="md" paddingBottom="sm">
       <Calendar
         hideExtraDays
-        initialDate={dates[0]}
+        // Unlike current, initialDate makes screen readers announce the month in English.
+        key={dates[0]}
+        current={dates[0]}
         firstDay={MONDAY}
         markedDates={markedDates}
         theme={THEME}
