@@ -58,7 +58,7 @@ test('list, form and picker', async ({ page, t, openApp, captureScreen }) => {
   await captureScreen('patient-form-country');
 
   await page.goto('/transactions/new');
-  await getButton(page, new RegExp(t('entry.choosePatient'))).click();
+  await getButton(page, new RegExp(t('entry.patient.choose'))).click();
   await captureScreen('patient-picker');
 
   await page.getByRole('searchbox').fill('Weber');
