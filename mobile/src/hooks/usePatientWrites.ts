@@ -3,7 +3,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { deletePatient } from '@/api/generated/api';
 import type { PatientFields } from '@/api/generated/api.schemas';
 import { enqueueCreate, mutationQueue } from '@/sync/mutationQueue';
-import { evictPatient } from '@/sync/patientIndex';
+import { evictPatients } from '@/sync/patientIndex';
 import { discardPatientUploads } from '@/sync/uploadQueue';
 
 import { useMe } from './useMe';
@@ -32,6 +32,6 @@ export function useDeletePatient(): UseMutationResult<void, Error, string> {
     await deletePatient(patientId, options);
     await mutationQueue.removeItems(({ record }) => record.id === patientId);
     await discardPatientUploads(patientId);
-    await evictPatient(patientId);
+    await evictPatients([patientId]);
   });
 }

@@ -2,12 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 
 import { getPatient } from '@/api/generated/api';
 import type { PatientRead } from '@/api/generated/api.schemas';
-import type { Overlaid } from '@/sync/overlay';
+import { isContainedIn, type Overlaid } from '@/sync/overlay';
 import { patientIndexOptions } from '@/sync/patientIndex';
 import type { Snapshot } from '@/sync/snapshot';
 import type { IndexedPatient } from '@/utils/patientIndexRows';
 
-import { useOverlay } from './useMutationQueue';
+import { useEntityMutations, useOverlay } from './useMutationQueue';
 import { type RecordResult, useRecord } from './useRecord';
 
 const RECENT_COUNTRY_COUNT = 6;
@@ -16,7 +16,7 @@ export type Patient = Overlaid<IndexedPatient>;
 
 export function usePatient(patientId: string): RecordResult<IndexedPatient> {
   const result: RecordResult<IndexedPatient> = useRecord('patient', patientId, getPatient);
-  const fetchedRows = useOverlay('patient', result.query.data as Snapshot<PatientRead[]>);
+  const fetchedRows = useOverlay('patient', result.query.data as Snapshot<PatientRead[]> | undefined);
   // A newer index row without its notes must not hide the notes that the card already has.
   if (result.record?.areNotesOmitted && result.query.data) {
     return { ...result, record: fetchedRows.find(({ id }) => id === patientId) };
@@ -27,8 +27,17 @@ export function usePatient(patientId: string): RecordResult<IndexedPatient> {
 /** The clinic's number of patients, queued ones included. Undefined until the index has loaded. */
 export function usePatientCount(): number | undefined {
   const index = useQuery(patientIndexOptions).data;
-  const rows = useOverlay('patient', index);
-  return index && index.patientCount + rows.length - index.value.length;
+  const mutations = useEntityMutations('patient');
+  if (!index) {
+    return undefined;
+  }
+  const uncountedCreates = mutations.filter(
+    (mutation) =>
+      mutation.action === 'create' &&
+      !isContainedIn(mutation, index.requestedAt) &&
+      !index.value.some(({ id }) => id === mutation.record.id),
+  );
+  return index.patientCount + uncountedCreates.length;
 }
 
 /** The countries of the most recently active patients. */

@@ -38,28 +38,28 @@ function getIndex(): PatientIndex | undefined {
   return queryClient.getQueryData(QUERY_KEY);
 }
 
-function removeFromIndex(patientId: string): void {
-  const index = getIndex();
-  if (index?.value.some(({ id }) => id === patientId)) {
-    queryClient.setQueryData<PatientIndex>(QUERY_KEY, {
-      ...index,
-      value: index.value.filter(({ id }) => id !== patientId),
-      patientCount: index.patientCount - 1,
-    });
-  }
+function removeFromIndex(patientIds: string[]): void {
+  queryClient.setQueryData<PatientIndex>(QUERY_KEY, (index) => {
+    if (index) {
+      const value = index.value.filter(({ id }) => !patientIds.includes(id));
+      const removedCount = index.value.length - value.length;
+      return { ...index, value, patientCount: index.patientCount - removedCount };
+    }
+  });
 }
 
-/** Remove a deleted patient from the index, and drop every cached query that mentions them. */
-export async function evictPatient(patientId: string): Promise<void> {
+/** Remove deleted patients from the index, and drop everything cached that mentions them. */
+export async function evictPatients(patientIds: string[]): Promise<void> {
   function mentionsPatient({ queryHash, state }: Query): boolean {
-    return JSON.stringify([queryHash, state.data]).includes(patientId);
+    const json = JSON.stringify([queryHash, state.data]);
+    return patientIds.some((id) => json.includes(id));
   }
 
-  removeFromIndex(patientId);
+  removeFromIndex(patientIds);
   queryClient.removeQueries({ predicate: mentionsPatient, type: 'inactive' });
   void queryClient.resetQueries({ predicate: mentionsPatient });
   await mutationQueue.removeItems(
-    (mutation) => mutation.record.id === patientId && !isUnsent(mutation),
+    (mutation) => patientIds.includes(mutation.record.id) && !isUnsent(mutation),
   );
   // expo-image cannot evict a single image.
   await getServices().photoStore.clearImageCache();
@@ -78,7 +78,7 @@ async function downloadRows(): Promise<IndexedPatient[]> {
 async function fetchIndex(): Promise<PatientIndex> {
   const requestedAt = getNextTimestamp();
   const changes = await getPatientChanges({ since_revision: getIndex()?.revision });
-  await Promise.all(changes.deleted_ids.map(evictPatient));
+  if (changes.deleted_ids.length > 0) { await evictPatients(changes.deleted_ids); }
   const value = applyPatientChanges(getIndex()?.value ?? [], changes) ?? (await downloadRows());
   return { value, requestedAt, revision: changes.revision, patientCount: changes.patient_count };
 }

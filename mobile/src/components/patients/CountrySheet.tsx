@@ -5,6 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Divider } from '@/components/ui/Card';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
@@ -16,6 +17,10 @@ import { useRecentCountries } from '@/hooks/usePatients';
 import { getCountryName, searchCountries } from '@/i18n/countries';
 import { useFormat } from '@/i18n/useFormat';
 import { space } from '@/theme/metrics';
+
+function RowDivider(): ReactNode {
+  return <Divider marginHorizontal="lg" />;
+}
 
 interface CountryListProps {
   value: string | null;
@@ -61,6 +66,7 @@ function CountryList({ value, onSelect }: CountryListProps): ReactNode {
               onPress={() => onSelect(country)}
             />
           )}
+          ItemSeparatorComponent={RowDivider}
           ListEmptyComponent={
             <EmptyState
               subject="list"

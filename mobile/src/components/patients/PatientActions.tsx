@@ -93,7 +93,7 @@ export function PatientActions({ patient }: PatientActionsProps): ReactNode {
       name: 'email',
       icon: Mail,
       disabled: !patient.email,
-      onPress: () => openExternalUrl(`mailto:${patient.email}`),
+      onPress: () => openExternalUrl(`mailto:${encodeURI(patient.email ?? '')}`),
     },
     {
       name: 'payment',

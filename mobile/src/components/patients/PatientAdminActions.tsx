@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -22,6 +23,7 @@ export interface PatientAdminActionsProps {
 /** Export and deletion. Both bypass the queue, and both stay allowed in a read-only clinic. */
 export function PatientAdminActions({ patient }: PatientAdminActionsProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const exportFile = useExport();
   const deletion = useDeletePatient();
@@ -38,9 +40,13 @@ export function PatientAdminActions({ patient }: PatientAdminActionsProps): Reac
       confirmLabel: t('patients.deletion.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) {
-      await deletion.mutateAsync(patient.id);
-      showToast({ message: t('patients.deletion.done') });
+    if (!isConfirmed) {
+      return;
+    }
+    await deletion.mutateAsync(patient.id);
+    showToast({ message: t('patients.deletion.done') });
+    // The user may have left the card during the request.
+    if (navigation.isFocused()) {
       closeScreen();
     }
   }

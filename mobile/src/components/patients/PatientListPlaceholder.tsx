@@ -8,6 +8,7 @@ import type { ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import type { PatientListResult } from '@/hooks/usePatientList';
+import { invalidateRoot } from '@/sync/invalidation';
 
 export interface PatientListPlaceholderProps {
   list: PatientListResult;
@@ -26,7 +27,9 @@ export function PatientListPlaceholder({
     return <SkeletonRows rowCount={isSearch ? 2 : 8} />;
   }
   if (!list.hasData) {
-    return <QueryFallback query={list.query} />;
+    // The index has failed too, so a retry refetches both.
+    const { error, fetchStatus } = list.query;
+    return <QueryFallback query={{ error, fetchStatus, refetch: () => invalidateRoot('patients') }} />;
   }
   const texts = isSearch ? 'noResults' : 'empty';
   return (

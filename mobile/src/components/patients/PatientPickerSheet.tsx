@@ -78,55 +78,53 @@ function PickerList({ searchQuery, onSelect, onAdd }: PickerListProps): ReactNod
   );
 }
 
-function PickerContent({ onSelect }: Pick<PickerListProps, 'onSelect'>): ReactNode {
-  const { t } = useTranslation();
-  const [searchQuery, setSearchQuery] = useState('');
-  const [isAdding, setIsAdding] = useState(false);
-  const deferredQuery = useDeferredValue(searchQuery.trim());
-  if (isAdding) {
-    return (
-      <QuickPatientForm
-        searchQuery={searchQuery}
-        onSelect={onSelect}
-        onBack={() => setIsAdding(false)}
-      />
-    );
-  }
-  return (
-    <>
-      <SearchField
-        placeholder={t('patients.searchPlaceholder')}
-        autoCapitalize="words"
-        value={searchQuery}
-        onChange={setSearchQuery}
-        backgroundColor="surfaceInset"
-      />
-      <PickerList searchQuery={deferredQuery} onSelect={onSelect} onAdd={() => setIsAdding(true)} />
-    </>
-  );
-}
-
 export interface PatientPickerSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   /** The sheet calls onClose after it. */
   onSelect: (patient: SelectedPatient) => void;
 }
 
-export function PatientPickerSheet({
-  isOpen,
-  onClose,
-  onSelect,
-}: PatientPickerSheetProps): ReactNode {
+export function PatientPickerSheet({ isOpen, onClose, onSelect }: PatientPickerSheetProps): ReactNode {
   const { t } = useTranslation();
+  const [searchQuery, setSearchQuery] = useState('');
+  const [isAdding, setIsAdding] = useState(false);
+  const deferredQuery = useDeferredValue(searchQuery.trim());
 
-  function handleSelect({ id, full_name }: SelectedPatient): void {
+  // The state is reset on opening, so that the content does not change while the sheet closes.
+  const [wasOpen, setWasOpen] = useState(isOpen);
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (isOpen) {
+      setSearchQuery('');
+      setIsAdding(false);
+    }
+  }
+
+  function closeSheet(): void {
     Keyboard.dismiss();
-    onSelect({ id, full_name });
     onClose();
   }
 
+  function handleSelect({ id, full_name }: SelectedPatient): void {
+    onSelect({ id, full_name });
+    closeSheet();
+  }
+
   return (
-    <Sheet isFullHeight isOpen={isOpen} onClose={onClose} title={t('patients.picker.title')}>
-      <PickerContent onSelect={handleSelect} />
+    <Sheet isFullHeight isOpen={isOpen} onClose={closeSheet} title={t(isAdding ? 'patients.form.newTitle' : 'patients.picker.title')}>
+      {isAdding ? (
+        <QuickPatientForm searchQuery={searchQuery} onSelect={handleSelect} onBack={() => setIsAdding(false)} />
+      ) : (
+        <>
+          <SearchField
+            placeholder={t('patients.searchPlaceholder')}
+            autoCapitalize="words"
+            value={searchQuery}
+            onChange={setSearchQuery}
+            backgroundColor="surfaceInset"
+          />
+          <PickerList searchQuery={deferredQuery} onSelect={handleSelect} onAdd={() => setIsAdding(true)} />
+        </>
+      )}
     </Sheet>
   );
 }

@@ -31,7 +31,7 @@ export function PatientRow({ patient, onSelect }: PatientRowProps): ReactNode {
       <Avatar name={patient.full_name} />
       <YStack flex={1} gap={1}>
         <XStack alignItems="center" gap={6}>
-          <Text weight="medium" numberOfLines={1} style={{ flexShrink: 1 }}>
+          <Text weight="medium" numberOfLines={2} style={{ flexShrink: 1 }}>
             {patient.full_name}
           </Text>
           <AttachmentIndicators

@@ -16,14 +16,14 @@ export const patients = {
   empty: {
     title: 'Add your first patient',
     message:
-      'Their contact details, notes, photos and payments stay on one card for the whole team.',
+      'Contact details, notes, photos and payments stay together on one card.',
   },
   noResults: {
     title: 'No patient found',
     message: 'Try part of the name, or the last digits of the phone number.',
   },
   incomplete: {
-    offline: 'Offline, only recently active patients are listed.',
+    offline: 'You’re offline, so only recently active patients are listed.',
     failed: 'The server didn’t answer, so only recently active patients are listed.',
   },
   picker: { title: 'Choose patient', recent: 'Recent' },
@@ -52,7 +52,7 @@ export const patients = {
     sms: 'Text message (SMS)',
     whatsApp: 'WhatsApp',
     addNotes: 'Add notes',
-    notesHint: 'Free text, shared with your team.',
+    notesHint: 'Free text, shared with your team',
     showAllNotes: 'Read all',
     transactions: 'Transactions',
     noTransactions: 'No transactions yet',

@@ -15,7 +15,7 @@ export const patients = {
   },
   empty: {
     title: 'İlk hastanızı ekleyin',
-    message: 'İletişim bilgileri, notlar, fotoğraflar ve ödemeler tüm ekip için tek kartta durur.',
+    message: 'İletişim bilgileri, notlar, fotoğraflar ve ödemeler tek kartta bir arada durur.',
   },
   noResults: {
     title: 'Hasta bulunamadı',
@@ -51,7 +51,7 @@ export const patients = {
     sms: 'Kısa mesaj (SMS)',
     whatsApp: 'WhatsApp',
     addNotes: 'Not ekle',
-    notesHint: 'Serbest metin; ekibinizle paylaşılır.',
+    notesHint: 'Serbest metin; ekibinizle paylaşılır',
     showAllNotes: 'Tamamını oku',
     transactions: 'İşlemler',
     noTransactions: 'Henüz işlem yok',
