@@ -16,7 +16,10 @@ export type Patient = Overlaid<IndexedPatient>;
 
 export function usePatient(patientId: string): RecordResult<IndexedPatient> {
   const result: RecordResult<IndexedPatient> = useRecord('patient', patientId, getPatient);
-  const fetchedRows = useOverlay('patient', result.query.data as Snapshot<PatientRead[]> | undefined);
+  const fetchedRows = useOverlay(
+    'patient',
+    result.query.data as Snapshot<PatientRead[]> | undefined,
+  );
   // A newer index row without its notes must not hide the notes that the card already has.
   if (result.record?.areNotesOmitted && result.query.data) {
     return { ...result, record: fetchedRows.find(({ id }) => id === patientId) };

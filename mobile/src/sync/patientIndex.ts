@@ -78,7 +78,9 @@ async function downloadRows(): Promise<IndexedPatient[]> {
 async function fetchIndex(): Promise<PatientIndex> {
   const requestedAt = getNextTimestamp();
   const changes = await getPatientChanges({ since_revision: getIndex()?.revision });
-  if (changes.deleted_ids.length > 0) { await evictPatients(changes.deleted_ids); }
+  if (changes.deleted_ids.length > 0) {
+    await evictPatients(changes.deleted_ids);
+  }
   const value = applyPatientChanges(getIndex()?.value ?? [], changes) ?? (await downloadRows());
   return { value, requestedAt, revision: changes.revision, patientCount: changes.patient_count };
 }

@@ -127,7 +127,9 @@ describe('the card', () => {
 
   it('totals each currency on its own', async () => {
     for (const currency of ['TRY', 'EUR', 'EUR'] as const) {
-      server.transactions.add(buildTransaction({ patient_id: PATIENT_ID, amount: '1000.00', currency }));
+      server.transactions.add(
+        buildTransaction({ patient_id: PATIENT_ID, amount: '1000.00', currency }),
+      );
     }
 
     await renderApp(CARD_PATH);
@@ -189,6 +191,8 @@ describe('the picker', () => {
 
     await enterText('Name or phone', 'ISIK');
 
-    expect(await screen.findByRole('button', { name: /Ayşe Işık.*Pending sync/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /Ayşe Işık.*Pending sync/ }),
+    ).toBeOnTheScreen();
   });
 });

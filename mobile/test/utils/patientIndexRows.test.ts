@@ -57,9 +57,15 @@ describe('applyPatientChanges', () => {
     [2_000, 5_000, false],
     [1_999, 5_000, true],
     [1_999, 1_999, false],
-  ])('a deletion that leaves %i of %i patients needs a download: %s', (rowCount, patientCount, expected) => {
-    const changes = buildPatientChanges({ deleted_ids: ['deleted'], patient_count: patientCount });
+  ])(
+    'a deletion that leaves %i of %i patients needs a download: %s',
+    (rowCount, patientCount, expected) => {
+      const changes = buildPatientChanges({
+        deleted_ids: ['deleted'],
+        patient_count: patientCount,
+      });
 
-    expect(applyPatientChanges(buildRows(rowCount), changes) === null).toBe(expected);
-  });
+      expect(applyPatientChanges(buildRows(rowCount), changes) === null).toBe(expected);
+    },
+  );
 });

@@ -29,7 +29,9 @@ export function PatientListPlaceholder({
   if (!list.hasData) {
     // The index has failed too, so a retry refetches both.
     const { error, fetchStatus } = list.query;
-    return <QueryFallback query={{ error, fetchStatus, refetch: () => invalidateRoot('patients') }} />;
+    return (
+      <QueryFallback query={{ error, fetchStatus, refetch: () => invalidateRoot('patients') }} />
+    );
   }
   const texts = isSearch ? 'noResults' : 'empty';
   return (

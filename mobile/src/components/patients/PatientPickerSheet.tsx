@@ -83,7 +83,11 @@ export interface PatientPickerSheetProps extends Pick<SheetProps, 'isOpen' | 'on
   onSelect: (patient: SelectedPatient) => void;
 }
 
-export function PatientPickerSheet({ isOpen, onClose, onSelect }: PatientPickerSheetProps): ReactNode {
+export function PatientPickerSheet({
+  isOpen,
+  onClose,
+  onSelect,
+}: PatientPickerSheetProps): ReactNode {
   const { t } = useTranslation();
   const [searchQuery, setSearchQuery] = useState('');
   const [isAdding, setIsAdding] = useState(false);
@@ -110,9 +114,18 @@ export function PatientPickerSheet({ isOpen, onClose, onSelect }: PatientPickerS
   }
 
   return (
-    <Sheet isFullHeight isOpen={isOpen} onClose={closeSheet} title={t(isAdding ? 'patients.form.newTitle' : 'patients.picker.title')}>
+    <Sheet
+      isFullHeight
+      isOpen={isOpen}
+      onClose={closeSheet}
+      title={t(isAdding ? 'patients.form.newTitle' : 'patients.picker.title')}
+    >
       {isAdding ? (
-        <QuickPatientForm searchQuery={searchQuery} onSelect={handleSelect} onBack={() => setIsAdding(false)} />
+        <QuickPatientForm
+          searchQuery={searchQuery}
+          onSelect={handleSelect}
+          onBack={() => setIsAdding(false)}
+        />
       ) : (
         <>
           <SearchField
@@ -122,7 +135,11 @@ export function PatientPickerSheet({ isOpen, onClose, onSelect }: PatientPickerS
             onChange={setSearchQuery}
             backgroundColor="surfaceInset"
           />
-          <PickerList searchQuery={deferredQuery} onSelect={handleSelect} onAdd={() => setIsAdding(true)} />
+          <PickerList
+            searchQuery={deferredQuery}
+            onSelect={handleSelect}
+            onAdd={() => setIsAdding(true)}
+          />
         </>
       )}
     </Sheet>

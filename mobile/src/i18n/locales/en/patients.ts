@@ -15,8 +15,7 @@ export const patients = {
   },
   empty: {
     title: 'Add your first patient',
-    message:
-      'Contact details, notes, photos and payments stay together on one card.',
+    message: 'Contact details, notes, photos and payments stay together on one card.',
   },
   noResults: {
     title: 'No patient found',

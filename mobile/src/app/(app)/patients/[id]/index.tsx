@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PatientAppointmentsSection } from '@/components/appointments/PatientAppointmentsSection';
@@ -22,17 +22,22 @@ import { useMe } from '@/hooks/useMe';
 import { usePatient } from '@/hooks/usePatients';
 import { invalidateAllQueries } from '@/sync/invalidation';
 
+// Past this scroll offset the name is out of view, and the header shows it instead.
+const NAME_SCROLL_OFFSET = 40;
+
 export default function PatientCardScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { isAdmin, isReadOnly } = useMe();
   const { record: patient, query } = usePatient(id);
+  const [isScrolled, setIsScrolled] = useState(false);
   if (!patient) {
     return <RecordFallbackScreen title={t('common.patient')} query={query} />;
   }
   return (
     <Screen>
       <StackHeader
+        title={isScrolled ? patient.full_name : undefined}
         actions={
           <IconButton
             icon={Pencil}
@@ -42,7 +47,12 @@ export default function PatientCardScreen(): ReactNode {
           />
         }
       />
-      <ScreenScrollView onRefresh={invalidateAllQueries}>
+      <ScreenScrollView
+        onRefresh={invalidateAllQueries}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)
+        }
+      >
         <SyncBanner />
         <ReadOnlyBanner />
         <PatientHeader patient={patient} />
