@@ -78,6 +78,41 @@ function PickerList({ searchQuery, onSelect, onAdd }: PickerListProps): ReactNod
   );
 }
 
+interface PickerContentProps extends Pick<PickerListProps, 'onSelect'> {
+  isAdding: boolean;
+  setIsAdding: (isAdding: boolean) => void;
+}
+
+/** Unmounts once the sheet has closed, so the next opening starts with an empty search. */
+function PickerContent({ isAdding, setIsAdding, onSelect }: PickerContentProps): ReactNode {
+  const { t } = useTranslation();
+  const [searchQuery, setSearchQuery] = useState('');
+  const deferredQuery = useDeferredValue(searchQuery.trim());
+  useEffect(() => () => setIsAdding(false), [setIsAdding]);
+
+  if (isAdding) {
+    return (
+      <QuickPatientForm
+        searchQuery={searchQuery}
+        onSelect={onSelect}
+        onBack={() => setIsAdding(false)}
+      />
+    );
+  }
+  return (
+    <>
+      <SearchField
+        placeholder={t('patients.searchPlaceholder')}
+        autoCapitalize="words"
+        value={searchQuery}
+        onChange={setSearchQuery}
+        backgroundColor="surfaceInset"
+      />
+      <PickerList searchQuery={deferredQuery} onSelect={onSelect} onAdd={() => setIsAdding(true)} />
+    </>
+  );
+}
+
 export interface PatientPickerSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   /** The sheet calls onClose after it. */
   onSelect: (patient: SelectedPatient) => void;
@@ -89,19 +124,7 @@ export function PatientPickerSheet({
   onSelect,
 }: PatientPickerSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [searchQuery, setSearchQuery] = useState('');
   const [isAdding, setIsAdding] = useState(false);
-  const deferredQuery = useDeferredValue(searchQuery.trim());
-
-  // The state is reset on opening, so that the content does not change while the sheet closes.
-  const [wasOpen, setWasOpen] = useState(isOpen);
-  if (isOpen !== wasOpen) {
-    setWasOpen(isOpen);
-    if (isOpen) {
-      setSearchQuery('');
-      setIsAdding(false);
-    }
-  }
 
   function closeSheet(): void {
     Keyboard.dismiss();
@@ -120,28 +143,7 @@ export function PatientPickerSheet({
       onClose={closeSheet}
       title={t(isAdding ? 'patients.form.newTitle' : 'patients.picker.title')}
     >
-      {isAdding ? (
-        <QuickPatientForm
-          searchQuery={searchQuery}
-          onSelect={handleSelect}
-          onBack={() => setIsAdding(false)}
-        />
-      ) : (
-        <>
-          <SearchField
-            placeholder={t('patients.searchPlaceholder')}
-            autoCapitalize="words"
-            value={searchQuery}
-            onChange={setSearchQuery}
-            backgroundColor="surfaceInset"
-          />
-          <PickerList
-            searchQuery={deferredQuery}
-            onSelect={handleSelect}
-            onAdd={() => setIsAdding(true)}
-          />
-        </>
-      )}
+      <PickerContent isAdding={isAdding} setIsAdding={setIsAdding} onSelect={handleSelect} />
     </Sheet>
   );
 }
