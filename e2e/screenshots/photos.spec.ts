@@ -27,7 +27,7 @@ test('gallery, viewer and comparison', async ({ page, t, openApp, captureScreen 
   await getTile(page, 0).scrollIntoViewIfNeeded();
   await captureScreen('photos-patient-card');
 
-  await getButton(page, t('photos.seeAll', { total: 7 })).click();
+  await getButton(page, t('photos.seeAll', { count: 7 })).click();
   await getButton(page, t('photos.compare.action')).waitFor();
   await captureScreen('photos-gallery');
 

@@ -15,8 +15,8 @@ export interface PhotoLibrary {
   requestAccess: () => Promise<boolean>;
   /** Open the system's picker. Resolves to the compressed photos, or to none if it is canceled. */
   pickPhotos: (maxCount: number) => Promise<PhotoDraft[]>;
-  /** Set while the picked photos are being compressed. */
-  progress: { position: number; total: number } | null;
+  /** Describes the current step while pickPhotos runs. Otherwise null. */
+  progressText: string | null;
 }
 
 async function requestAccess(): Promise<boolean> {
@@ -27,15 +27,28 @@ async function requestAccess(): Promise<boolean> {
   return (await runSystemPrompt(() => ImagePicker.requestMediaLibraryPermissionsAsync())).granted;
 }
 
+async function pickAssets(selectionLimit: number): Promise<ImagePicker.ImagePickerAsset[]> {
+  const { assets } = await runSystemPrompt(() =>
+    ImagePicker.launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: true,
+      orderedSelection: true,
+      selectionLimit,
+      exif: true,
+    }),
+  );
+  return assets ?? [];
+}
+
 export function usePhotoLibrary(): PhotoLibrary {
   const { t } = useTranslation();
   const timeZone = useMe().clinic.time_zone;
-  const [progress, setProgress] = useState<PhotoLibrary['progress']>(null);
+  const [progressText, setProgressText] = useState<string | null>(null);
 
   async function compressAssets(assets: ImagePicker.ImagePickerAsset[]): Promise<PhotoDraft[]> {
     const drafts: PhotoDraft[] = [];
     for (const [index, { uri, exif }] of assets.entries()) {
-      setProgress({ position: index + 1, total: assets.length });
+      setProgressText(t('photos.preparing', { position: index + 1, total: assets.length }));
       try {
         drafts.push(await createPhotoDraft(uri, parseCaptureTime(exif, timeZone)));
       } catch {
@@ -43,27 +56,23 @@ export function usePhotoLibrary(): PhotoLibrary {
         showToast({ message: t('photos.unreadableCount', { count }), isError: true });
       }
     }
-    setProgress(null);
     return drafts;
   }
 
   async function pickPhotos(maxCount: number): Promise<PhotoDraft[]> {
-    const { assets } = await runSystemPrompt(() =>
-      ImagePicker.launchImageLibraryAsync({
-        mediaTypes: 'images',
-        allowsMultipleSelection: true,
-        orderedSelection: true,
-        selectionLimit: maxCount,
-        exif: true,
-      }),
-    );
-    // The picker of older Android versions ignores selectionLimit.
-    if (assets && assets.length > maxCount) {
-      const message = t('photos.overLimit', { count: maxCount, limit: MAX_PHOTOS_PER_RECORD });
-      showToast({ message, isError: true });
+    setProgressText(t('photos.picking'));
+    try {
+      const assets = await pickAssets(maxCount);
+      // The picker of older Android versions ignores selectionLimit.
+      if (assets.length > maxCount) {
+        const message = t('photos.overLimit', { count: maxCount, limit: MAX_PHOTOS_PER_RECORD });
+        showToast({ message, isError: true });
+      }
+      return await compressAssets(assets.slice(0, maxCount));
+    } finally {
+      setProgressText(null);
     }
-    return compressAssets(assets?.slice(0, maxCount) ?? []);
   }
 
-  return { requestAccess, pickPhotos, progress };
+  return { requestAccess, pickPhotos, progressText };
 }

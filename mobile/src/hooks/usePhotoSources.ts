@@ -18,10 +18,10 @@ const URI_QUERY_OPTIONS = {
 } as const;
 
 /** The phone's own file of a photo that it has queued or recently uploaded. */
-function useLocalSource({ id, upload }: Photo): PhotoSource | null {
+function useLocalSource({ upload }: Photo): PhotoSource | null {
   const { data: uri, isError } = useQuery({
     ...URI_QUERY_OPTIONS,
-    queryKey: ['photoUrls', 'local', id],
+    queryKey: ['photoUrls', 'local', upload?.id],
     queryFn: upload ? () => getServices().photoStore.loadPhoto(upload) : skipToken,
     networkMode: 'always',
     staleTime: 'static',

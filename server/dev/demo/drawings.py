@@ -41,7 +41,7 @@ def draw_face(canvas: ImageDraw.ImageDraw, center_x: int) -> None:
 
 def draw_portrait(turn: int, hair_loss: float, shirt_color: str, wall_color: str) -> Image.Image:
     """turn is -1, 0 or 1 for the left, front and right view."""
-    image = create_backdrop(wall_color, "#F1F4F8")
+    image = create_backdrop("#D5DCE6", wall_color)
     canvas = ImageDraw.Draw(image)
     canvas.rounded_rectangle((130, 1140, 1070, 2000), 300, fill=shirt_color)
     canvas.rounded_rectangle((475, 900, 725, 1260), 125, fill=SKIN_SHADOW_COLOR)

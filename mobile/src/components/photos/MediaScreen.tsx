@@ -44,6 +44,7 @@ export function MeasuredArea({ children }: MeasuredAreaProps): ReactNode {
   const [size, setSize] = useState<Size | null>(null);
   return (
     <View
+      testID="measured-area"
       style={{ flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' }}
       onLayout={({ nativeEvent: { layout } }) => {
         // A covered screen can report an empty layout.

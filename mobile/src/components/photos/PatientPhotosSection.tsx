@@ -28,7 +28,7 @@ export function PatientPhotosSection({ patientId }: PatientPhotosSectionProps): 
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const addAction = { disabled: useMe().isReadOnly, onPress: () => setIsSheetOpen(true) };
   const galleryAction = {
-    label: t('photos.seeAll', { total: photos.length }),
+    label: t('photos.seeAll', { count: photos.length }),
     onPress: () => openGallery(patientId),
   };
 

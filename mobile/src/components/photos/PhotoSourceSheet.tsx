@@ -70,7 +70,7 @@ export function PhotoSourceSheet({
 }: PhotoSourceSheetProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { requestAccess, pickPhotos, progress } = usePhotoLibrary();
+  const { requestAccess, pickPhotos, progressText } = usePhotoLibrary();
   const [isLibraryDenied, setIsLibraryDenied] = useState(false);
   const remainingCount = MAX_PHOTOS_PER_RECORD - photoCount;
 
@@ -93,7 +93,7 @@ export function PhotoSourceSheet({
 
   function handleClose(): void {
     // The sheet covers its form until the drafts are ready, so that Save cannot omit them.
-    if (!progress) {
+    if (progressText === null) {
       setIsLibraryDenied(false);
       onClose();
     }
@@ -103,11 +103,11 @@ export function PhotoSourceSheet({
     if (isLibraryDenied) {
       return <PermissionDenied source="library" onSettingsOpen={() => setIsLibraryDenied(false)} />;
     }
-    if (progress) {
+    if (progressText !== null) {
       return (
         <YStack {...PANEL_LAYOUT} aria-live="polite">
           <ActivityIndicator aria-hidden color={palette.primary} />
-          <Text weight="medium">{t('photos.preparing', progress)}</Text>
+          <Text weight="medium">{progressText}</Text>
         </YStack>
       );
     }
@@ -146,7 +146,7 @@ export function PhotoSourceSheet({
 
   return (
     <Sheet isOpen={isOpen} onClose={handleClose} title={t('photos.add')}>
-      {children}
+      {progressText === null && children}
       {renderSources()}
     </Sheet>
   );

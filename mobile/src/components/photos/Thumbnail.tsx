@@ -9,21 +9,30 @@ import { useThumbnailSource } from '@/hooks/usePhotoSources';
 import type { Photo } from '@/sync/photoOverlay';
 import type { PhotoDraft } from '@/sync/upload';
 
+export interface ImageBackdropProps {
+  children: ReactNode;
+}
+
+/** Fills its parent, which carries the label. Its icon shows until an image covers it. */
+export function ImageBackdrop({ children }: ImageBackdropProps): ReactNode {
+  return (
+    <YStack aria-hidden position="absolute" inset={0} alignItems="center" justifyContent="center">
+      <Icon icon={ImageIcon} color="textSecondary" />
+      {children}
+    </YStack>
+  );
+}
+
 export interface ThumbnailProps {
   photo: Photo;
 }
 
-/** Fills its parent. The icon shows until the image covers it. */
 export function Thumbnail({ photo }: ThumbnailProps): ReactNode {
+  const imageProps = useThumbnailSource(photo);
   return (
-    <YStack aria-hidden position="absolute" inset={0} alignItems="center" justifyContent="center">
-      <Icon icon={ImageIcon} color="textSecondary" />
-      <Image
-        {...useThumbnailSource(photo)}
-        recyclingKey={photo.id}
-        style={StyleSheet.absoluteFill}
-      />
-    </YStack>
+    <ImageBackdrop>
+      <Image {...imageProps} recyclingKey={photo.id} style={StyleSheet.absoluteFill} />
+    </ImageBackdrop>
   );
 }
 
@@ -32,5 +41,9 @@ export interface DraftThumbnailProps {
 }
 
 export function DraftThumbnail({ draft }: DraftThumbnailProps): ReactNode {
-  return <Image alt="" source={draft.uri} cachePolicy="memory" style={StyleSheet.absoluteFill} />;
+  return (
+    <ImageBackdrop>
+      <Image source={draft.uri} cachePolicy="memory" style={StyleSheet.absoluteFill} />
+    </ImageBackdrop>
+  );
 }

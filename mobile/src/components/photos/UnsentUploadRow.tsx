@@ -8,6 +8,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useClinicTime } from '@/hooks/useClinicTime';
 import { useMe } from '@/hooks/useMe';
 import { showErrorToast } from '@/hooks/useOnlineWrite';
 import { toPhoto } from '@/sync/photoOverlay';
@@ -28,14 +29,15 @@ export interface UnsentUploadRowProps {
 /** A row of a RowGroup on the screen of unsent entries. */
 export function UnsentUploadRow({ upload }: UnsentUploadRowProps): ReactNode {
   const { t } = useTranslation();
+  const { formatTimestamp } = useClinicTime();
   const photo = toPhoto(upload, useMe().member.id);
   const pendingText = useUploadStatusText(upload.id);
   const { owner, failure } = upload;
   return (
     <YStack>
       <Row
-        hasChevron
         title={t(`photos.owners.${owner.type}`)}
+        value={formatTimestamp(upload.queuedAt)}
         subtitle={
           failure ? (
             <Badge icon={CircleAlert} tone="red" label={t('photos.upload.failed')} />

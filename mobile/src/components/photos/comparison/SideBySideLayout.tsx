@@ -13,14 +13,13 @@ const SIDES = ['before', 'after'] as const;
 export function SideBySideLayout({ area, ...photos }: ComparisonLayoutProps): ReactNode {
   const zoomState = useZoomState();
   const isStacked = photos.before.width > photos.before.height;
-  const halfArea = isStacked
+  const viewport = isStacked
     ? { ...area, height: (area.height - space.xs) / 2 }
     : { ...area, width: (area.width - space.xs) / 2 };
-  const viewport = fitSize(photos.before, halfArea);
   return (
     <YStack flexDirection={isStacked ? 'column' : 'row'} gap="xs">
       {SIDES.map((side) => (
-        <YStack key={side}>
+        <YStack key={side} overflow="hidden" borderRadius="control" backgroundColor="background">
           <ZoomableView
             {...zoomState}
             bounds={{ viewport, content: fitSize(photos[side], viewport) }}

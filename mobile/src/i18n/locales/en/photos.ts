@@ -4,10 +4,12 @@ export const photos = {
   label: 'Photo, {{time}}',
   add: 'Add photos',
   discard: 'Discard',
-  seeAll: 'All {{total}}',
+  seeAll_one: 'Gallery',
+  seeAll_other: 'All {{count}}',
   position: '{{position}} of {{total}}',
   privateHint: 'Only your clinic’s team can see them',
   removeDraft: 'Remove photo {{position}}',
+  picking: 'Waiting for your photos…',
   preparing: 'Preparing {{position}} of {{total}}…',
   existingCount_one: '{{count}} photo is already on this record.',
   existingCount_other: '{{count}} photos are already on this record.',
@@ -59,7 +61,7 @@ export const photos = {
     failedCount_one: '{{count}} photo wasn’t uploaded',
     failedCount_other: '{{count}} photos weren’t uploaded',
     failures: {
-      network_error: 'The connection kept dropping during the upload.',
+      network_error: 'The connection kept dropping.',
       file_unreadable: 'This phone can’t read the photo’s file.',
     },
   },
@@ -94,7 +96,7 @@ export const photos = {
   viewer: {
     addedBy: 'Added by {{name}}',
     openAppointment: 'Open the appointment',
-    previewOffline: 'Offline · showing a small preview',
+    previewOffline: 'Offline · full size loads when you reconnect',
     loadFailed: 'Full size didn’t load · Try again',
   },
   gallery: {

@@ -4,10 +4,12 @@ export const photos = {
   label: 'Fotoğraf, {{time}}',
   add: 'Fotoğraf ekle',
   discard: 'Sil',
-  seeAll: 'Tümü ({{total}})',
+  seeAll_one: 'Galeri',
+  seeAll_other: 'Tümü ({{count}})',
   position: '{{position}} / {{total}}',
   privateHint: 'Yalnızca klinik ekibiniz görebilir',
   removeDraft: '{{position}}. fotoğrafı kaldır',
+  picking: 'Fotoğraflar bekleniyor…',
   preparing: 'Hazırlanıyor: {{position}} / {{total}}',
   existingCount_one: 'Bu kayıtta zaten {{count}} fotoğraf var.',
   existingCount_other: 'Bu kayıtta zaten {{count}} fotoğraf var.',
@@ -59,7 +61,7 @@ export const photos = {
     failedCount_one: '{{count}} fotoğraf yüklenemedi',
     failedCount_other: '{{count}} fotoğraf yüklenemedi',
     failures: {
-      network_error: 'Yükleme sırasında bağlantı sürekli koptu.',
+      network_error: 'Bağlantı sürekli koptu.',
       file_unreadable: 'Fotoğrafın dosyası bu telefonda okunamıyor.',
     },
   },
@@ -94,7 +96,7 @@ export const photos = {
   viewer: {
     addedBy: 'Ekleyen: {{name}}',
     openAppointment: 'Randevuyu aç',
-    previewOffline: 'Çevrimdışı · küçük önizleme gösteriliyor',
+    previewOffline: 'Çevrimdışı · tam boyut bağlantı gelince açılır',
     loadFailed: 'Tam boyut açılamadı · Tekrar dene',
   },
   gallery: {
