@@ -10,7 +10,7 @@ import { CACHE_LIFETIME_MS, queryClient } from '@/api/queryClient';
 import type { MemberStorage } from '@/services/memberStorage';
 
 import { ENTITY_CONFIGS } from './entities';
-import type { Mutation } from './mutation';
+import { isUnsent, type Mutation } from './mutation';
 import { mutationQueue } from './mutationQueue';
 import { isContainedIn } from './overlay';
 import { advanceTimestamp, getRequestedAt } from './snapshot';
@@ -58,7 +58,11 @@ function selectQueriesToPersist(queries: PersistedQuery[]): PersistedQuery[] {
  * it. A screen that is never reopened is never refetched, so after a day one query is enough.
  */
 function isPersistedInCache(mutation: Mutation, queries: PersistedQuery[]): boolean {
-  const containment = queries
+  // The member and the patient index are transient here because they have their own storage rows.
+  const transientQueries = queryClient
+    .getQueryCache()
+    .findAll({ type: 'active', predicate: (query) => query.meta?.isTransient === true });
+  const containment = [...queries, ...transientQueries]
     .filter((query) => query.queryKey[0] === ENTITY_CONFIGS[mutation.entity].queryRoot)
     .flatMap((query) => getRequestedAt(query.state.data) ?? [])
     .map((requestedAt) => isContainedIn(mutation, requestedAt));
@@ -104,7 +108,10 @@ export async function startCachePersistence(storage: MemberStorage): Promise<() 
   }
 
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
-    if (event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success')) {
+    const hasChanged =
+      event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
+    const mayReleaseMutations = !mutationQueue.items.every(isUnsent);
+    if (hasChanged && (!event.query.meta?.isTransient || mayReleaseMutations)) {
       saveTimer ??= setTimeout(saveCache, SAVE_DELAY_MS);
     }
   });
