@@ -39,3 +39,8 @@ body:has([data-testid='lock-cover']) > :not(#root) {
 [style*='touch-action: pan-y'] * {
   touch-action: pan-y;
 }
+
+/* gesture-handler's web build resets touchAction on mount, so the chart would block scrolling. */
+[role='img'][style*='touch-action'] {
+  touch-action: pan-y !important;
+}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TextRules } from '@/i18n/validationRules';
@@ -17,27 +17,43 @@ export interface TextSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 
   onChange: (value: string) => void;
 }
 
-export function TextSheet({
-  isOpen,
+/** Holds the text itself: a sheet gets its parent's props one commit late, which would move the cursor. */
+function TextEditor({
   onClose,
-  title,
   rules,
+  value,
   onChange,
   ...props
-}: TextSheetProps): ReactNode {
+}: Omit<TextSheetProps, 'isOpen' | 'title'>): ReactNode {
   const { t } = useTranslation();
-  const result = rules.validate(props.value);
+  const [text, setText] = useState(value);
+  const result = rules.validate(text);
+
+  function handleChange(nextText: string): void {
+    setText(nextText);
+    onChange(nextText);
+  }
+
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={title}>
+    <>
       <TextField
         {...props}
         autoFocus
+        value={text}
         error={result === true ? undefined : result}
-        onChangeText={onChange}
+        onChangeText={handleChange}
         enterKeyHint={props.multiline ? 'enter' : 'done'}
         onSubmitEditing={props.multiline ? undefined : onClose}
       />
       <Button label={t('common.done')} disabled={result !== true} onPress={onClose} />
+    </>
+  );
+}
+
+export function TextSheet({ isOpen, title, ...props }: TextSheetProps): ReactNode {
+  return (
+    <Sheet isOpen={isOpen} onClose={props.onClose} title={title}>
+      <TextEditor {...props} />
     </Sheet>
   );
 }
