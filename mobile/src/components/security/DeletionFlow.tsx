@@ -16,6 +16,7 @@ import { FormScrollView } from '@/components/ui/FormScrollView';
 import { StackHeader } from '@/components/ui/Header';
 import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
+import { LabeledGroup } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useCodeRequest } from '@/hooks/useAuth';
 import { type DeletionTarget, useDeletion } from '@/hooks/useDeletion';
@@ -94,14 +95,16 @@ export function DeletionFlow({ target, consequences, children }: DeletionFlowPro
           message={t(`security.deletion.${target}.message`, { clinic: clinic.name })}
         />
         {children}
-        <Card gap="lg">
-          {consequences.map(({ icon, text }) => (
-            <XStack key={text} gap="md">
-              <Icon icon={icon} color="textSecondary" />
-              <Text flex={1}>{text}</Text>
-            </XStack>
-          ))}
-        </Card>
+        <LabeledGroup label={t('security.deletion.consequences')}>
+          <Card gap="lg">
+            {consequences.map(({ icon, text }) => (
+              <XStack key={text} gap="md">
+                <Icon icon={icon} color="textSecondary" />
+                <Text flex={1}>{text}</Text>
+              </XStack>
+            ))}
+          </Card>
+        </LabeledGroup>
       </FormScrollView>
     </Screen>
   );

@@ -7,7 +7,8 @@ import { BackHandler, Keyboard, ScrollView } from 'react-native';
 
 import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { Button } from '@/components/ui/Button';
-import { Circle, IconCircle } from '@/components/ui/IconCircle';
+import { Icon } from '@/components/ui/Icon';
+import { Circle } from '@/components/ui/IconCircle';
 import { Logo } from '@/components/ui/Logo';
 import { Screen, useContentPadding } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -49,10 +50,13 @@ export function LockScreen(): ReactNode {
               position="absolute"
               right={-14}
               bottom={-14}
-              padding="xs"
-              backgroundColor="background"
+              width={44}
+              height={44}
+              borderWidth={4}
+              borderColor="background"
+              backgroundColor="inverseSurface"
             >
-              <IconCircle icon={Lock} tone="blue" size={36} />
+              <Icon icon={Lock} color="onInverseSurface" size={18} />
             </Circle>
           </YStack>
           <Text role="heading" variant="heading" align="center">

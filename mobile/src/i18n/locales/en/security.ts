@@ -3,7 +3,7 @@ export const security = {
   lock: {
     heading: 'This phone',
     title: 'App lock',
-    hint: 'Ask for your face, fingerprint or passcode',
+    hint: 'Face, fingerprint or passcode',
     footnote: 'The app switcher always hides your clinic’s data, with or without the lock.',
     timeout: 'Lock after leaving',
     immediately: 'Immediately',
@@ -77,6 +77,7 @@ export const security = {
     sendCode: 'E-mail me a code',
     unsent_one: '{{count}} entry on this phone hasn’t been sent and will be lost',
     unsent_other: '{{count}} entries on this phone haven’t been sent and will be lost',
+    consequences: 'What happens',
     keepCopy: 'Keep a copy first',
     lastAdmin: {
       title: 'You’re the only administrator',

@@ -3,7 +3,7 @@ export const security = {
   lock: {
     heading: 'Bu telefon',
     title: 'Uygulama kilidi',
-    hint: 'Yüz, parmak izi veya telefon şifresi sorulsun',
+    hint: 'Yüz, parmak izi veya şifre',
     footnote: 'Kilit kapalı olsa da klinik verileri son uygulamalar ekranında görünmez.',
     timeout: 'Kilitlenme süresi',
     immediately: 'Hemen',
@@ -80,6 +80,7 @@ export const security = {
     sendCode: 'E-postama kod gönder',
     unsent_one: 'Bu telefondaki {{count}} kayıt henüz gönderilmedi ve kaybolacak',
     unsent_other: 'Bu telefondaki {{count}} kayıt henüz gönderilmedi ve kaybolacak',
+    consequences: 'Silince ne olur?',
     keepCopy: 'Önce bir kopya alın',
     lastAdmin: {
       title: 'Tek yönetici sizsiniz',

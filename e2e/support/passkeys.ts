@@ -1,0 +1,16 @@
+import type { Page } from '@playwright/test';
+
+/** Give page a platform authenticator that answers every prompt as a verified user. */
+export async function addVirtualAuthenticator(page: Page) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('WebAuthn.enable');
+  await devTools.send('WebAuthn.addVirtualAuthenticator', {
+    options: {
+      protocol: 'ctap2',
+      transport: 'internal',
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
+  });
+}

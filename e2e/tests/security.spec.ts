@@ -1,0 +1,104 @@
+import type { Page } from '@playwright/test';
+
+import type { ApiClient } from '../support/apiClient';
+import { enterMailedCode, getButton, getVisibleText, signIn } from '../support/app';
+import { expireTrial, runSql } from '../support/database';
+import { API_URL, APP_URL } from '../support/environment';
+import { expect, test } from '../support/fixtures';
+import { addVirtualAuthenticator } from '../support/passkeys';
+
+async function openSecurityScreen(page: Page) {
+  await page.getByRole('tab', { name: 'More' }).click();
+  await getButton(page, 'Security').click();
+}
+
+async function confirmDeletion(page: Page, member: ApiClient, buttonName: string) {
+  await getButton(page, 'E-mail me a code').click();
+  await enterMailedCode(page, member.me.member.email);
+  await getButton(page, buttonName).click();
+}
+
+test('an enrolled passkey signs its member in after a sign-out', async ({ page, admin }) => {
+  await admin.createTransaction();
+  await addVirtualAuthenticator(page);
+  await signIn(page, admin);
+  await getButton(page, 'Add a passkey').click();
+  await getVisibleText(page, 'Passkey added').waitFor();
+  await page.getByRole('tab', { name: 'More' }).click();
+  await getButton(page, 'Sign out').click();
+
+  await getButton(page, 'Use a passkey').click();
+
+  await expect(getButton(page, /by Selin \+₺1,500/)).toBeVisible();
+});
+
+test('a revoked device returns to sign-in without being touched', async ({
+  page,
+  secondPage,
+  admin,
+}) => {
+  await signIn(secondPage, admin);
+  await signIn(page, admin);
+  await openSecurityScreen(page);
+
+  await getButton(page, 'Sign out Browser preview').click();
+  await getButton(page, 'Sign out device').click();
+
+  await expect(getVisibleText(secondPage, /You were signed out/)).toBeVisible();
+  await expect(getButton(page, 'Sign out Browser preview')).toBeHidden();
+});
+
+test('the records of a deleted account show "Former member"', async ({
+  page,
+  secondPage,
+  admin,
+  assistant,
+}) => {
+  await assistant.createTransaction();
+  await signIn(secondPage, admin);
+  await signIn(page, assistant);
+  await openSecurityScreen(page);
+  await getButton(page, 'Delete my account').click();
+
+  await confirmDeletion(page, assistant, 'Delete account permanently');
+
+  await expect(getVisibleText(page, 'Your account was deleted')).toBeVisible();
+  await expect(getButton(secondPage, /Former member \+₺1,500/)).toBeVisible();
+});
+
+test('a read-only clinic can be deleted', async ({ page, admin }) => {
+  const clinicId = admin.me.clinic.id;
+  await expireTrial(clinicId);
+  await signIn(page, admin);
+  await openSecurityScreen(page);
+  await getButton(page, 'Delete the clinic').click();
+
+  await confirmDeletion(page, admin, 'Delete clinic permanently');
+
+  await expect(getVisibleText(page, 'The clinic was deleted')).toBeVisible();
+  expect(await runSql('SELECT id FROM clinics WHERE id = $1', [clinicId])).toEqual([]);
+});
+
+test('the app contacts no host but its server', async ({ page, admin }) => {
+  const contactedHosts = new Set<string>();
+  page.context().on('request', (request) => contactedHosts.add(new URL(request.url()).host));
+  page.on('websocket', (socket) => contactedHosts.add(new URL(socket.url()).host));
+  const patient = await admin.createRecord('/patients', {
+    full_name: 'Jonas Weber',
+    country: 'DE',
+  });
+  await admin.createTransaction({ patient_id: patient.id });
+
+  await signIn(page, admin);
+  for (const tab of await page.getByRole('tab').all()) {
+    await tab.click();
+  }
+  for (const path of [`/patients/${patient.id}`, '/transactions/new', '/security/privacy']) {
+    await Promise.all([page.goto(path), page.waitForResponse(`${API_URL}/me`)]);
+    await page.getByRole('button').first().waitFor();
+  }
+
+  // APP_URL serves the bundle, which a phone has installed.
+  contactedHosts.delete(new URL(APP_URL).host);
+  expect([...contactedHosts]).toEqual([new URL(API_URL).host]);
+});
