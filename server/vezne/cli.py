@@ -26,6 +26,8 @@ from vezne.scheduler import run_due_jobs
 from vezne.settings import DatabaseSettings, Settings, load_settings
 
 SHUTDOWN_TIMEOUT_SECONDS = 30
+# uvicorn's default of 5 would kill a worker that is still importing on a busy host.
+WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 60
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 cli.add_typer(clinics_cli, name="clinics")
@@ -101,6 +103,7 @@ def run_server(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> N
         workers=workers,
         forwarded_allow_ips=settings.trusted_proxies,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=WORKER_HEALTH_CHECK_TIMEOUT_SECONDS,
         log_config=None,
         access_log=False,
     )

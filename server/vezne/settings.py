@@ -1,9 +1,11 @@
 """Server settings, read once from environment variables."""
 
+from contextlib import suppress
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
 from pydantic import (
+    AfterValidator,
     AnyHttpUrl,
     BeforeValidator,
     Field,
@@ -13,8 +15,17 @@ from pydantic import (
     ValidationError,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 ItemT = TypeVar("ItemT")
+
+
+def check_database_url(database_url: str) -> str:
+    with suppress(ArgumentError):
+        if make_url(database_url).drivername in ("postgresql", "postgres"):
+            return database_url
+    raise ValueError("expected postgresql://USER:PASSWORD@HOST:PORT/DATABASE")
 
 
 def split_on_commas(value: object) -> object:
@@ -34,7 +45,7 @@ class DatabaseSettings(BaseSettings):
 
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+    database_url: Annotated[str, AfterValidator(check_database_url)] = Field(repr=False)
     database_pool_size: PositiveInt = 10
 
 

@@ -2,7 +2,7 @@ import subprocess
 
 import asyncpg
 import pytest
-from sqlalchemy import text
+from sqlalchemy import make_url, text
 
 from tests.production.installation import fetch_value
 from vezne.database import Database
@@ -62,6 +62,14 @@ async def test_runtime_role_reads_only_the_claimed_clinic(database_urls):
 async def test_runtime_role_has_no_privilege_of_its_own(database_urls, statement):
     with pytest.raises(asyncpg.InsufficientPrivilegeError):
         await fetch_value(database_urls.runtime, statement)
+
+
+async def test_database_url_accepts_sslmode(database_urls):
+    url = make_url(database_urls.runtime).update_query_dict({"sslmode": "prefer"})
+
+    names = await list_visible_clinic_names(url.render_as_string(hide_password=False), MARMARA_ID)
+
+    assert names == ["Marmara Clinic"]
 
 
 async def test_owner_data_migration_updates_every_clinic(database_urls):
