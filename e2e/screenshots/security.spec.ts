@@ -4,8 +4,8 @@ import type { ApiClient } from '../support/apiClient';
 import { getButton, getVisibleText, pressDigits } from '../support/app';
 import { runSql } from '../support/database';
 import { goOffline } from '../support/network';
-import { addVirtualAuthenticator } from '../support/passkeys';
 import { test } from '../support/screenshots';
+import { addVirtualAuthenticator, enableAppLock } from '../support/security';
 
 const LIST_URL_PATTERN = /\/me\/(passkeys|sessions)\?/;
 
@@ -14,12 +14,6 @@ async function renameDevices(member: ApiClient, deviceName: string) {
     deviceName,
     member.me.member.id,
   ]);
-}
-
-async function enableAppLock(page: Page) {
-  page.once('dialog', (dialog) => dialog.accept());
-  await page.getByRole('switch').click();
-  await page.getByRole('switch', { checked: true }).waitFor();
 }
 
 // Runs before the captureScreen fixture, whose safe area a later DevTools session would reset.

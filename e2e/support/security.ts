@@ -14,3 +14,10 @@ export async function addVirtualAuthenticator(page: Page) {
     },
   });
 }
+
+/** On the Security screen. Playwright dismisses every later prompt, which keeps the app locked. */
+export async function enableAppLock(page: Page) {
+  page.once('dialog', (dialog) => dialog.accept());
+  await page.getByRole('switch').click();
+  await page.getByRole('switch', { checked: true }).waitFor();
+}
