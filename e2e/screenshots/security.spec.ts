@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import type { ApiClient } from '../support/apiClient';
 import { getButton, getVisibleText, pressDigits } from '../support/app';
 import { runSql } from '../support/database';
