@@ -1,19 +1,8 @@
-import type { ApiClient } from '../support/apiClient';
 import { getButton, getVisibleText } from '../support/app';
-import { runSql } from '../support/database';
 import { API_URL } from '../support/environment';
 import { goOffline } from '../support/network';
-import { GRANTED, setNotifierState } from '../support/notifier';
+import { GRANTED, insertSummary, setNotifierState } from '../support/notifier';
 import { test } from '../support/screenshots';
-
-/** Store what the 20:00 job would, so that the picture does not depend on the time of day. */
-async function insertSummary({ me }: ApiClient) {
-  await runSql(
-    `INSERT INTO notifications (clinic_id, member_id, type, parameters, created_at)
-     VALUES ($1, $2, 'end_of_day', jsonb_build_object('date', timezone($3, now())::date), now())`,
-    [me.clinic.id, me.member.id, me.clinic.time_zone],
-  );
-}
 
 test('the permission card and the list', async ({ page, t, openApp, captureScreen }) => {
   await openApp();

@@ -1,6 +1,10 @@
 /** Reads and controls the browser preview's stand-in for the system tray. */
 import type { Page } from '@playwright/test';
 
+import { toClinicDate } from '@/utils/clinicTime';
+
+import type { ApiClient } from './apiClient';
+import { runSql } from './database';
 import type { BrowserNotifierState } from '../../mobile/dev/browserNotifierState';
 
 export const GRANTED = { status: 'granted', allowsExactAlarms: true } as const;
@@ -36,4 +40,16 @@ export async function tapNotification(page: Page, { isColdStart = false } = {}) 
   } else {
     await page.evaluate(() => dispatchEvent(new Event('dev.notifier.tap')));
   }
+}
+
+/** Store what the 20:00 job would, so that a test does not depend on the time of day. */
+export async function insertSummary(
+  { me }: ApiClient,
+  date = toClinicDate(Date.now(), me.clinic.time_zone),
+) {
+  await runSql(
+    `INSERT INTO notifications (clinic_id, member_id, type, parameters, created_at)
+     VALUES ($1, $2, 'end_of_day', $3, now())`,
+    [me.clinic.id, me.member.id, { date }],
+  );
 }

@@ -1,15 +1,42 @@
 import asyncio
 import logging
-from datetime import datetime
+from datetime import UTC, datetime, timedelta
 
 import pytest
 import time_machine
 
 from tests.factories import create_appointment
-from vezne.scheduler import JOB_CRONTABS, run_due_jobs, run_job_for_all_clinics, run_notifications
+from tests.live_server import EVENT_TIMEOUT_SECONDS
+from vezne.scheduler import (
+    JOB_CRONTABS,
+    create_scheduler,
+    run_due_jobs,
+    run_job_for_all_clinics,
+    run_notifications,
+)
 
 REMINDER_TIME = datetime.fromisoformat("2027-01-22T09:00+03:00")
 SUMMARY_TIME = datetime.fromisoformat("2027-01-22T20:00+03:00")
+
+
+async def test_started_scheduler_sends_a_due_reminder(
+    admin_client, resources, push_gateway, monkeypatch
+):
+    sent_batches = asyncio.Queue()
+    monkeypatch.setattr(push_gateway, "send", sent_batches.put)
+    now = datetime.now(UTC)
+    ends_at = now + timedelta(hours=1)
+    await create_appointment(admin_client, starts_at=now.isoformat(), ends_at=ends_at.isoformat())
+    scheduler = create_scheduler(resources)
+    scheduler.modify_job("run_notifications", next_run_time=now)
+
+    scheduler.start()
+    try:
+        messages = await asyncio.wait_for(sent_batches.get(), EVENT_TIMEOUT_SECONDS)
+    finally:
+        scheduler.shutdown()
+
+    assert [message.type for message in messages] == ["reminders"]
 
 
 @pytest.mark.parametrize("due_time", [REMINDER_TIME, SUMMARY_TIME])

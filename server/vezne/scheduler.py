@@ -74,7 +74,7 @@ def create_scheduler(resources: Resources) -> AsyncIOScheduler:
             run_job_for_all_clinics,
             CronTrigger.from_crontab(crontab, timezone="UTC"),
             args=[resources, job],
-            name=job.__name__,
+            id=job.__name__,
             misfire_grace_time=None,
         )
     return scheduler

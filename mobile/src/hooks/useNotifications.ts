@@ -53,6 +53,7 @@ export function useNotificationPreferences(): {
   changePreference: (change: PreferenceChange) => void;
 } {
   const { mutate } = useMutation({
+    mutationKey: preferencesQuery.queryKey,
     // A scope sends rapid changes in order.
     scope: { id: 'notificationPreferences' },
     mutationFn: ({ type, isEnabled }: PreferenceChange) =>
@@ -64,8 +65,12 @@ export function useNotificationPreferences(): {
     onError(error, { type, isEnabled }) {
       cachePreference({ type, isEnabled: !isEnabled });
       showErrorToast(error);
-      // The change may have been stored although its response was lost.
-      void queryClient.invalidateQueries({ queryKey: preferencesQuery.queryKey });
+    },
+    onSettled() {
+      // A refetch before the last change is stored would undo that change on screen.
+      if (queryClient.isMutating({ mutationKey: preferencesQuery.queryKey }) === 1) {
+        void queryClient.invalidateQueries({ queryKey: preferencesQuery.queryKey });
+      }
     },
   });
   return { query: useQuery(preferencesQuery), changePreference: mutate };

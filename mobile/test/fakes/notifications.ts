@@ -35,7 +35,6 @@ export class FakeNotifier implements Notifier {
   tray: SystemNotification[] = [];
   scheduled = new Map<string, SystemNotification & { epochMs: number }>();
   private tapListener: ((target: NotificationTarget) => void) | null = null;
-  private pendingTaps: NotificationTarget[] = [];
 
   async getPermission() {
     return { ...this.permission };
@@ -73,18 +72,12 @@ export class FakeNotifier implements Notifier {
 
   subscribeToTaps(listener: (target: NotificationTarget) => void) {
     this.tapListener = listener;
-    this.pendingTaps.splice(0).forEach(listener);
     return () => {
       this.tapListener = null;
     };
   }
 
-  /** Before the app is rendered, this is the tap that launches it. */
-  tapNotification(target: NotificationTarget) {
-    if (this.tapListener) {
-      this.tapListener(target);
-    } else {
-      this.pendingTaps.push(target);
-    }
+  tapNewestNotification() {
+    this.tapListener?.(this.tray.at(-1)!.target);
   }
 }

@@ -1,3 +1,4 @@
+import { monitorConnectivity } from '@/api/connectivity';
 import { getNotificationPreferences } from '@/api/generated/api';
 import { queryClient } from '@/api/queryClient';
 import { useSessionStore } from '@/stores/session';
@@ -9,7 +10,9 @@ import { receiveNewNotifications } from './socketPushGateway';
 
 /** Show missed notifications and reschedule the local reminders, with or without a running app. */
 export async function syncNotificationsInBackground(): Promise<void> {
-  // A headless launch renders nothing. An app that starts meanwhile shares this one restore.
+  // A headless launch skips the app's startup. Unconfigured, NetInfo would probe a third party.
+  monitorConnectivity();
+  // An app that starts meanwhile shares this one restore.
   await restoreSession();
   if (!useSessionStore.getState().isSignedIn) {
     return;

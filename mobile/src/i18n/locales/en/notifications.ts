@@ -53,10 +53,10 @@ export const notifications = {
       reminders: 'At the time chosen for each appointment',
     },
     footnote:
-      'Notifications never name a patient. While Vezne is closed, reminders still appear, but other notifications can arrive late.',
+      'Notifications never name a patient. While Vezne is closed, reminders still appear; the others can arrive late.',
   },
   permission: {
-    title: 'Don’t miss a payment or an appointment',
+    title: 'Turn on notifications',
     message: 'Get reminders and your team’s entries on this phone. They never name a patient.',
     allow: 'Turn on',
     dismiss: 'Not now',

@@ -56,7 +56,7 @@ export const notifications = {
       'Bildirimlerde hasta adı yer almaz. Vezne kapalıyken hatırlatmalar yine gelir; diğer bildirimler gecikebilir.',
   },
   permission: {
-    title: 'Hiçbir ödemeyi ve randevuyu kaçırmayın',
+    title: 'Bildirimleri açın',
     message: 'Hatırlatmalar ve ekibinizin kayıtları bu telefona gelsin. Hasta adı gösterilmez.',
     allow: 'İzin ver',
     dismiss: 'Şimdi değil',
