@@ -2,6 +2,9 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { queryClient } from '@/api/queryClient';
+import { patientIndexOptions } from '@/sync/patientIndex';
+
 import { server } from '../fakes/server';
 import { buildTransaction } from '../support/builders';
 import { buildCharge } from '../support/charges';
@@ -136,6 +139,21 @@ describe('the card', () => {
 
     expect(await screen.findByLabelText('Total income +₺1,000')).toBeOnTheScreen();
     expect(screen.getByLabelText('Total income +€2,000')).toBeOnTheScreen();
+  });
+
+  it('offers no editor for notes that the offline index omitted', async () => {
+    await renderApp('/patients');
+    await screen.findByText('1 patient');
+    await goOffline();
+    queryClient.setQueryData(patientIndexOptions.queryKey, (index) => ({
+      ...index!,
+      value: [{ ...index!.value[0], areNotesOmitted: true }],
+    }));
+
+    await pressButton(/Jonas Weber/);
+
+    await screen.findByText('Clinical notes');
+    expect(screen.queryByText('Add notes')).not.toBeOnTheScreen();
   });
 
   it('offers an assistant no deletion', async () => {

@@ -5,7 +5,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/ui/Card';
-import { DetailRow } from '@/components/ui/DetailRow';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useClinicTime } from '@/hooks/useClinicTime';
 import { useMemberNames } from '@/hooks/useMembers';
@@ -22,24 +23,33 @@ export function PatientDetailsSection({ patient }: PatientDetailsSectionProps): 
   const { formatDate } = useFormat();
   const { formatShortDate } = useClinicTime();
   const { getByline } = useMemberNames();
+  const details = [
+    { icon: Mail, label: t('common.email'), value: patient.email },
+    {
+      icon: Cake,
+      label: t('patients.fields.birth_date'),
+      value: patient.birth_date && formatDate(patient.birth_date, 'dayMonthYear'),
+    },
+    {
+      icon: UserRoundPlus,
+      label: t('patients.card.added'),
+      value: `${formatShortDate(patient.created_at)} · ${getByline(patient.created_by)}`,
+    },
+  ];
   return (
     <Section title={t('patients.card.details')}>
       <RowGroup>
-        {patient.email !== null && (
-          <DetailRow icon={Mail} label={t('patients.card.email')} value={patient.email} />
+        {details.map(
+          ({ icon, label, value }) =>
+            value !== null && (
+              <Row
+                key={label}
+                title={value}
+                subtitle={label}
+                leading={<Icon icon={icon} color="textSecondary" size={18} />}
+              />
+            ),
         )}
-        {patient.birth_date !== null && (
-          <DetailRow
-            icon={Cake}
-            label={t('patients.fields.birth_date')}
-            value={formatDate(patient.birth_date, 'dayMonthYear')}
-          />
-        )}
-        <DetailRow
-          icon={UserRoundPlus}
-          label={t('patients.card.added')}
-          value={`${formatShortDate(patient.created_at)} · ${getByline(patient.created_by)}`}
-        />
       </RowGroup>
     </Section>
   );
