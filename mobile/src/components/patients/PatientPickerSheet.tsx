@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { YStack } from '@tamagui/stacks';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
-import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -83,12 +83,11 @@ interface PickerContentProps extends Pick<PickerListProps, 'onSelect'> {
   setIsAdding: (isAdding: boolean) => void;
 }
 
-/** Unmounts once the sheet has closed, so the next opening starts with an empty search. */
+/** Holds the search text inside the portal, which passes props on too late for a text input. */
 function PickerContent({ isAdding, setIsAdding, onSelect }: PickerContentProps): ReactNode {
   const { t } = useTranslation();
   const [searchQuery, setSearchQuery] = useState('');
   const deferredQuery = useDeferredValue(searchQuery.trim());
-  useEffect(() => () => setIsAdding(false), [setIsAdding]);
 
   if (isAdding) {
     return (
@@ -126,6 +125,17 @@ export function PatientPickerSheet({
   const { t } = useTranslation();
   const [isAdding, setIsAdding] = useState(false);
 
+  // The content is reset on opening, so that it does not change while the sheet closes.
+  const [wasOpen, setWasOpen] = useState(isOpen);
+  const [openCount, setOpenCount] = useState(0);
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (isOpen) {
+      setOpenCount(openCount + 1);
+      setIsAdding(false);
+    }
+  }
+
   function closeSheet(): void {
     Keyboard.dismiss();
     onClose();
@@ -143,7 +153,12 @@ export function PatientPickerSheet({
       onClose={closeSheet}
       title={t(isAdding ? 'patients.form.newTitle' : 'patients.picker.title')}
     >
-      <PickerContent isAdding={isAdding} setIsAdding={setIsAdding} onSelect={handleSelect} />
+      <PickerContent
+        key={openCount}
+        isAdding={isAdding}
+        setIsAdding={setIsAdding}
+        onSelect={handleSelect}
+      />
     </Sheet>
   );
 }
