@@ -52,7 +52,7 @@ test('log and filters', async ({ page, t, admin, assistant, openApp, captureScre
 test('automatic entries', async ({ page, t, openApp, captureScreen }) => {
   await openApp();
   await getButton(page, t('today.activityLog')).click();
-  await getButton(page, t('transactions.filters.member')).click();
+  await getButton(page, t('common.member')).click();
   await page.getByRole('radio', { name: t('common.automatic') }).click();
   await getButton(page, new RegExp(`^${t('common.automatic')} `))
     .first()

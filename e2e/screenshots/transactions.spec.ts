@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { getButton, getVisibleText } from '../support/app';
 import { expireTrial } from '../support/database';
 import { API_URL } from '../support/environment';
@@ -7,13 +9,17 @@ import { test } from '../support/screenshots';
 
 const ANY_ROW = /\d\d:\d\d · /;
 
+function waitForDayTotals(page: Page) {
+  return page
+    .getByLabel(/^Net: /)
+    .first()
+    .waitFor();
+}
+
 test('list and filters', async ({ page, t, openApp, captureScreen }) => {
   await openApp();
   await getButton(page, t('common.seeAll')).click();
-  await page
-    .getByLabel(new RegExp(`^${t('common.net')}: `))
-    .first()
-    .waitFor();
+  await waitForDayTotals(page);
   await captureScreen('transactions');
 
   await swipeRowLeft(getButton(page, ANY_ROW).nth(1));
@@ -25,15 +31,12 @@ test('list and filters', async ({ page, t, openApp, captureScreen }) => {
   await captureScreen('transactions-date-filter');
   await page.getByRole('radio', { name: t('transactions.dates.lastMonth') }).click();
 
-  await getButton(page, t('transactions.filters.member')).click();
+  await getButton(page, t('common.member')).click();
   await page.getByRole('radio', { name: 'Elif Demir' }).waitFor();
   await captureScreen('transactions-member-filter');
 
   await page.goto('/transactions?currency=EUR&type=income&operation_label=Hair%20transplant');
-  await page
-    .getByLabel(new RegExp(`^${t('common.net')}: `))
-    .first()
-    .waitFor();
+  await waitForDayTotals(page);
   await captureScreen('transactions-from-report');
 
   await page.getByRole('searchbox').fill('Zirconium');
@@ -45,6 +48,10 @@ test('list and filters', async ({ page, t, openApp, captureScreen }) => {
   await page.getByRole('searchbox').fill('Hair');
   await getButton(page, t('common.offline')).waitFor();
   await captureScreen('transactions-offline');
+
+  await page.getByRole('searchbox').fill('Zirconium');
+  await getVisibleText(page, t('transactions.noOfflineResults.title')).waitFor();
+  await captureScreen('transactions-offline-no-results');
 });
 
 test('list without rows', async ({ page, t, admin, openApp, captureScreen }) => {
@@ -119,7 +126,7 @@ test('unsent detail', async ({ page, t, admin, openApp, captureScreen }) => {
   await captureScreen('transaction-pending');
 });
 
-test('read-only detail with long values', async ({ page, t, admin, openApp, captureScreen }) => {
+test('read-only, with long values', async ({ page, t, admin, openApp, captureScreen }) => {
   const label = 'Rinoplasti ve septoplasti revizyon ameliyatı';
   const patient = await admin.createRecord('/patients', {
     full_name: 'Maximiliane Wolfeschlegelsteinhausen',
@@ -139,9 +146,16 @@ test('read-only detail with long values', async ({ page, t, admin, openApp, capt
     charge_id: charge.id,
     applied_amount: '197530.00',
   });
+  for (const currency of ['EUR', 'USD', 'GBP']) {
+    await admin.createTransaction({ currency, amount: '1234567.00', type: 'expense' });
+  }
   await expireTrial(admin.me.clinic.id);
   await openApp(admin);
-  await getButton(page, ANY_ROW).click();
+  await getButton(page, t('common.seeAll')).click();
+  await waitForDayTotals(page);
+  await captureScreen('transactions-long-values');
+
+  await getButton(page, /^Rinoplasti/).click();
   await getVisibleText(page, t('activity.fields.applied_amount')).waitFor();
   await captureScreen('transaction-read-only');
 

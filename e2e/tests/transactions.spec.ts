@@ -55,7 +55,7 @@ test('an edit appears in the history with its old and new value', async ({
   await pressDigits(page, '2400');
   await getButton(page, 'Save').click();
 
-  await expect(getVisibleText(page, 'Amount: €2,000 → €2,400')).toBeVisible();
+  await expect(getVisibleText(page, 'Amount €2,000 → €2,400')).toBeVisible();
   await expect(getVisibleText(page, /^Selin Aydın · /)).toBeVisible();
 });
 

@@ -1,4 +1,5 @@
 import {
+  infiniteQueryOptions,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
@@ -8,7 +9,9 @@ import {
 import { listActivityEvents } from '@/api/generated/api';
 import type { ActivityEventRead, Entity } from '@/api/generated/api.schemas';
 import { fetchAllPages } from '@/api/pagination';
-import { hasActiveFilter } from '@/utils/transactionFilters';
+import { queryClient } from '@/api/queryClient';
+
+import { getListCacheOptions, useTruncationOnUnmount } from './usePagedListCache';
 
 export interface ActivityFilters {
   actor_id?: string;
@@ -16,18 +19,36 @@ export interface ActivityFilters {
   entity?: Entity;
 }
 
-/** The clinic's log, newest first. */
-export function useActivityEvents(
-  filters: ActivityFilters,
-): UseInfiniteQueryResult<ActivityEventRead[]> {
-  return useInfiniteQuery({
-    queryKey: ['activity', 'pages', filters],
+function buildQueryOptions(filters: ActivityFilters) {
+  return infiniteQueryOptions({
+    queryKey: ['activity', 'pages', filters] as const,
     queryFn: ({ pageParam: cursor }) => listActivityEvents({ ...filters, cursor }),
     initialPageParam: null as string | null,
     getNextPageParam: (lastPage) => lastPage.next_cursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-    meta: { isTransient: hasActiveFilter(filters) },
+    ...getListCacheOptions(filters),
   });
+}
+
+const UNFILTERED_QUERY_KEY = buildQueryOptions({}).queryKey;
+
+function matchesFilters(event: ActivityEventRead, filters: ActivityFilters): boolean {
+  return (
+    (!filters.actor_id || event.actor_id === filters.actor_id) &&
+    (!filters.automatic || event.actor_id === null) &&
+    (!filters.entity || event.entity === filters.entity)
+  );
+}
+
+/** The matching events, newest first. Until the server answers, cached events are filtered. */
+export function useActivityEvents(filters: ActivityFilters): {
+  events: ActivityEventRead[];
+  query: UseInfiniteQueryResult;
+} {
+  const query = useInfiniteQuery(buildQueryOptions(filters));
+  useTruncationOnUnmount(UNFILTERED_QUERY_KEY);
+  const pages = (query.data ?? queryClient.getQueryData(UNFILTERED_QUERY_KEY))?.pages ?? [];
+  const events = pages.flatMap((page) => page.items);
+  return { events: events.filter((event) => matchesFilters(event, filters)), query };
 }
 
 /** All events of one record and of its photos, newest first. */

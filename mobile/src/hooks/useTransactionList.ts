@@ -11,15 +11,13 @@ import { queryClient } from '@/api/queryClient';
 import { mergeTransactionLists } from '@/sync/mergeTransactionLists';
 import { fetchSnapshot, type Snapshot } from '@/sync/snapshot';
 import { type ClinicDate, toClinicDate } from '@/utils/clinicTime';
-import {
-  hasActiveFilter,
-  matchesFilters,
-  type TransactionFilters,
-} from '@/utils/transactionFilters';
+import { hasActiveFilter } from '@/utils/filters';
+import { matchesFilters, type TransactionFilters } from '@/utils/transactionFilters';
 
 import { useClinicTime } from './useClinicTime';
 import { useIsOnline } from './useIsOnline';
 import { useOverlay } from './useMutationQueue';
+import { getListCacheOptions, useTruncationOnUnmount } from './usePagedListCache';
 import {
   buildDayQueryKey,
   LATEST_QUERY_KEY,
@@ -38,10 +36,11 @@ function buildQueryOptions(filters: TransactionFilters) {
     },
     initialPageParam: null as string | null,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
-    // Filtered results are dropped when they leave the screen, so searches do not pile up in memory.
-    ...(hasActiveFilter(filters) && { gcTime: 0, meta: { isTransient: true } }),
+    ...getListCacheOptions(filters),
   });
 }
+
+const UNFILTERED_QUERY_KEY = buildQueryOptions({}).queryKey;
 
 function joinPages(data: InfiniteData<RowSnapshot> | undefined): RowSnapshot | undefined {
   return data && { ...data.pages[0], value: data.pages.flatMap((page) => page.value) };
@@ -50,7 +49,7 @@ function joinPages(data: InfiniteData<RowSnapshot> | undefined): RowSnapshot | u
 /** All rows that the unfiltered list and the Today screen have cached. */
 function readCachedRows(today: ClinicDate): RowSnapshot {
   const lists = [
-    joinPages(queryClient.getQueryData(buildQueryOptions({}).queryKey)),
+    joinPages(queryClient.getQueryData(UNFILTERED_QUERY_KEY)),
     queryClient.getQueryData<RowSnapshot>(LATEST_QUERY_KEY),
     queryClient.getQueryData<RowSnapshot>(buildDayQueryKey(today)),
   ];
@@ -69,9 +68,10 @@ export function useTransactionList(filters: TransactionFilters): TransactionList
   const { today, timeZone } = useClinicTime();
   const isOnline = useIsOnline();
   const query = useInfiniteQuery(buildQueryOptions(filters));
+  useTruncationOnUnmount(UNFILTERED_QUERY_KEY);
 
-  // Offline, a list from an earlier visit may lack rows that the Today screen has cached since.
-  const serverRows = isOnline || query.isFetchedAfterMount ? joinPages(query.data) : undefined;
+  // Offline, the unfiltered list may date from an earlier visit and lack rows that Today has cached.
+  const serverRows = isOnline || hasActiveFilter(filters) ? joinPages(query.data) : undefined;
   const serverMatches = new Set(serverRows?.value);
   const transactions = useOverlay('transaction', serverRows ?? readCachedRows(today)).filter(
     (row) => serverMatches.has(row) || matchesFilters(row, filters, timeZone),

@@ -29,10 +29,6 @@ const EQUALITY_FILTERS = [
   'recurring_rule_id',
 ] as const;
 
-export function hasActiveFilter(filters: object): boolean {
-  return Object.values(filters).some((value) => value !== undefined);
-}
-
 function parseDate(text = ''): ClinicDate | undefined {
   const epochMs = toEpochMs(text);
   const isValid = !Number.isNaN(epochMs) && new Date(epochMs).toISOString().slice(0, 10) === text;

@@ -2,6 +2,7 @@ import pytest
 
 from tests.factories import build_transaction, create_transaction
 from tests.live_server import connect_socket, run_worker
+from tests.photos.support import create_photo
 
 
 @pytest.fixture(params=["at_creation", "later"])
@@ -75,3 +76,9 @@ async def test_edit_that_hides_it_is_the_last_live_event_of_assistant(
         events = [await recorder.wait_for_event("activity.created") for _ in range(2)]
 
     assert [event["entity_id"] for event in events] == [salary["id"], visible["id"]]
+
+
+async def test_events_of_its_photos_are_hidden(admin_client, assistant_client, hidden_id):
+    await create_photo(admin_client, "transaction", {"id": hidden_id})
+
+    assert await assistant_client.list_items("/activity-events", entity="photo") == []

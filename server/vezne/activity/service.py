@@ -1,6 +1,7 @@
 """Writes activity events and announces them as live events."""
 
 from typing import Any
+from uuid import UUID
 
 from pydantic_core import to_jsonable_python
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -9,6 +10,8 @@ from vezne.activity.models import Action, ActivityEvent, Entity
 from vezne.base_model import ClinicRecord
 from vezne.clinics.models import Clinic
 from vezne.members.models import Member
+from vezne.patients.models import Patient
+from vezne.photos.models import Photo, PhotoOwnerType
 from vezne.realtime.schemas import ActivityMessage
 from vezne.realtime.service import publish_messages
 
@@ -41,6 +44,14 @@ LOGGED_FIELDS = {
 ADMIN_ONLY_ENTITIES = (Entity.RECURRING_RULE, Entity.EXPORT)
 
 
+def get_patient_id(record: ClinicRecord | Clinic) -> UUID | None:
+    if isinstance(record, Patient):
+        return record.id
+    if isinstance(record, Photo) and record.owner_type is PhotoOwnerType.PATIENT:
+        return record.owner_id
+    return getattr(record, "patient_id", None)
+
+
 def build_event(
     actor: Member | None,
     action: Action,
@@ -61,7 +72,7 @@ def build_event(
         changed_fields=list(previous_values),
         old_values=None if action is Action.CREATE else to_jsonable_python(old_values),
         new_values=None if action is Action.DELETE else to_jsonable_python(new_values),
-        patient_id=record.id if entity is Entity.PATIENT else getattr(record, "patient_id", None),
+        patient_id=get_patient_id(record),
         owner_type=getattr(record, "owner_type", None),
         owner_id=getattr(record, "owner_id", None),
     )

@@ -1,4 +1,5 @@
 import { YStack } from '@tamagui/stacks';
+import List from 'lucide-react-native/icons/list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +25,7 @@ export default function ActivityScreen(): ReactNode {
   const { t } = useTranslation();
   const { isAdmin } = useMe();
   const [filters, setFilters] = useState<ActivityFilters>({});
-  const query = useActivityEvents(filters);
+  const { events, query } = useActivityEvents(filters);
   const entityOptions = Object.values(Entity)
     .filter((entity) => isAdmin || !ADMIN_ONLY_ENTITIES.includes(entity))
     .map((entity) => ({
@@ -47,6 +48,7 @@ export default function ActivityScreen(): ReactNode {
           <OptionFilterChip
             title={t('activity.entity')}
             anyLabel={t('activity.anyEntity')}
+            anyLeading={<IconCircle icon={List} tone="slate" size={32} />}
             options={entityOptions}
             value={filters.entity}
             onChange={(entity) => setFilters({ ...filters, entity })}
@@ -56,7 +58,7 @@ export default function ActivityScreen(): ReactNode {
       {/* The key starts each result at the top. */}
       <DayGroupedList
         key={JSON.stringify(filters)}
-        items={query.data ?? []}
+        items={events}
         query={query}
         getInstant={(event) => event.at}
         renderItem={(event) => <ActivityRow event={event} />}

@@ -1,6 +1,5 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,10 +19,9 @@ import { useFormat } from '@/i18n/useFormat';
 
 import { describeChanges } from './describeChanges';
 import { describeAction, getActorName, listRecordDetails } from './describeEvent';
-import { ENTITY_APPEARANCES, getRecordPath } from './eventRecords';
+import { getEventAppearance, getRecordPath } from './eventRecords';
 
 const LAYOUT = { ...ROW_LAYOUT, alignItems: 'flex-start' } as const;
-const DELETION_APPEARANCE = { icon: Trash, tone: 'red' } as const;
 // The row's padding, the avatar and the gap after it.
 const TEXT_INSET = 68;
 
@@ -32,8 +30,7 @@ export interface ActivityRowProps {
 }
 
 function EventAvatar({ event }: ActivityRowProps): ReactNode {
-  const { icon, tone } =
-    event.action === 'delete' ? DELETION_APPEARANCE : ENTITY_APPEARANCES[event.entity];
+  const { icon, tone } = getEventAppearance(event);
   return (
     <YStack position="relative">
       <MemberAvatar memberId={event.actor_id} name={event.actor_name} />

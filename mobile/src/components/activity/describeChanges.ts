@@ -68,30 +68,53 @@ function formatValue(
   }
 }
 
-/**
- * Describe an update: one line such as "Amount €2,000 → €2,400" for each field whose values the
- * event stores, then one line that names the other fields. A field without a label is left out.
- */
-export function describeChanges(event: ActivityEventRead, context: DescriptionContext): string[] {
-  const { t } = context;
-  const labels: Partial<Record<string, string>> = t('activity.fields', { returnObjects: true });
-  const oldValues = (event.old_values ?? {}) as EventValues;
-  const newValues = (event.new_values ?? {}) as EventValues;
+function listChangedFields(
+  event: ActivityEventRead,
+  t: TFunction,
+): { name: string; label: string; hasValues: boolean }[] {
+  const labels: Record<string, string> = t('activity.fields', { returnObjects: true });
   // An amount is shown with its currency.
-  const fields = [
-    ...new Set(event.changed_fields.map((field) => (field === 'currency' ? 'amount' : field))),
-  ].filter((field) => field in labels);
+  const names = event.changed_fields.map((name) => (name === 'currency' ? 'amount' : name));
+  // A field has no label if it is internal, or if the event's sentence already states the change.
+  return [...new Set(names)]
+    .filter((name) => name in labels)
+    .map((name) => ({ name, label: labels[name], hasValues: name in (event.new_values ?? {}) }));
+}
 
-  const lines = fields
-    .filter((field): field is keyof EventValues => field in newValues)
-    .map((field) => {
-      const oldText = formatValue(field, oldValues, event.old_patient_name, context);
-      const newText = formatValue(field, newValues, event.patient_name, context);
-      const emptyText = t('activity.values.none');
-      return `${labels[field]}: ${oldText ?? emptyText} → ${newText ?? emptyText}`;
+export interface ValueChange {
+  label: string;
+  oldText: string;
+  newText: string;
+}
+
+/** Return the changes of the fields whose values the event stores. */
+export function listValueChanges(
+  event: ActivityEventRead,
+  context: DescriptionContext,
+): ValueChange[] {
+  const oldValues = event.old_values as EventValues;
+  const newValues = event.new_values as EventValues;
+  const emptyText = context.t('activity.values.none');
+  return listChangedFields(event, context.t)
+    .filter(({ hasValues }) => hasValues)
+    .map(({ name, label }) => {
+      const field = name as keyof EventValues;
+      return {
+        label,
+        oldText: formatValue(field, oldValues, event.old_patient_name, context) ?? emptyText,
+        newText: formatValue(field, newValues, event.patient_name, context) ?? emptyText,
+      };
     });
-  const otherLabels = fields.filter((field) => !(field in newValues)).map((field) => labels[field]);
-  return otherLabels.length > 0
-    ? [...lines, t('activity.changedFields', { fields: otherLabels.join(', ') })]
-    : lines;
+}
+
+/** Return a line such as "Amount: €2,000 → €2,400" per value, then one that names other fields. */
+export function describeChanges(event: ActivityEventRead, context: DescriptionContext): string[] {
+  const lines = listValueChanges(event, context).map(
+    ({ label, oldText, newText }) => `${label}: ${oldText} → ${newText}`,
+  );
+  const fields = listChangedFields(event, context.t)
+    .filter(({ hasValues }) => !hasValues)
+    .map(({ label }) => label)
+    .join(', ');
+  return fields === '' ? lines : [...lines, context.t('activity.changedFields', { fields })];
 }

@@ -6,14 +6,21 @@ import Hospital from 'lucide-react-native/icons/hospital';
 import ImageIcon from 'lucide-react-native/icons/image';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Repeat from 'lucide-react-native/icons/repeat';
+import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import Zap from 'lucide-react-native/icons/zap';
 
 import type { ActivityEventRead, Entity } from '@/api/generated/api.schemas';
+import { TYPE_APPEARANCES } from '@/components/transactions/useTransactionAppearance';
 import type { Tone } from '@/theme/colors';
 
-export const ENTITY_APPEARANCES: Record<Entity, { icon: LucideIcon; tone: Tone }> = {
+interface Appearance {
+  icon: LucideIcon;
+  tone: Tone;
+}
+
+export const ENTITY_APPEARANCES: Record<Entity, Appearance> = {
   transaction: { icon: ReceiptText, tone: 'green' },
   patient: { icon: UserRound, tone: 'blue' },
   appointment: { icon: CalendarDays, tone: 'violet' },
@@ -25,6 +32,16 @@ export const ENTITY_APPEARANCES: Record<Entity, { icon: LucideIcon; tone: Tone }
   clinic: { icon: Hospital, tone: 'blue' },
   export: { icon: Download, tone: 'slate' },
 };
+
+export function getEventAppearance(event: ActivityEventRead): Appearance {
+  if (event.action === 'delete') {
+    return { icon: Trash, tone: 'slate' };
+  }
+  const type = event.new_values?.type;
+  return event.entity === 'transaction' && type
+    ? TYPE_APPEARANCES[type]
+    : ENTITY_APPEARANCES[event.entity];
+}
 
 /** Return the route of the event's record, or undefined if the reader has no screen for it. */
 export function getRecordPath(event: ActivityEventRead, isAdmin: boolean): string | undefined {

@@ -6,6 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { RowGroupItem } from '@/components/ui/Card';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { useContentPadding } from '@/components/ui/Screen';
+import { closeOpenRow } from '@/components/ui/SwipeableRow';
 import { Text } from '@/components/ui/Text';
 import { useClinicTime } from '@/hooks/useClinicTime';
 import { type Instant, toClinicDate } from '@/utils/clinicTime';
@@ -42,6 +43,8 @@ export interface DayGroupedListProps<Item> {
   renderDaySummary?: (day: DayGroup<Item>) => ReactNode;
   /** Shown when query has loaded and there are no items. */
   emptyState: ReactNode;
+  /** Shown when query has not loaded and there are no items. Defaults to QueryFallback. */
+  fallback?: ReactNode;
 }
 
 /** An endless list with a heading and a card for each clinic day. */
@@ -52,6 +55,7 @@ export function DayGroupedList<Item extends { id: string | number }>({
   renderItem,
   renderDaySummary,
   emptyState,
+  fallback = <QueryFallback query={query} />,
 }: DayGroupedListProps<Item>): ReactNode {
   const { timeZone, formatDayHeading } = useClinicTime();
   const days = groupByDay(items, (item) => toClinicDate(getInstant(item), timeZone));
@@ -96,14 +100,13 @@ export function DayGroupedList<Item extends { id: string | number }>({
       keyExtractor={(cell) => cell.key}
       getItemType={(cell) => cell.type}
       renderItem={renderCell}
-      ListEmptyComponent={
-        <YStack paddingTop="md">{query.data ? emptyState : <QueryFallback query={query} />}</YStack>
-      }
+      ListEmptyComponent={<YStack paddingTop="md">{query.data ? emptyState : fallback}</YStack>}
       ListFooterComponent={items.length > 0 ? <PagedListFooter query={query} /> : null}
       onEndReached={query.hasNextPage ? loadNextPage : undefined}
       onEndReachedThreshold={1.5}
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onScrollBeginDrag={closeOpenRow}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={useContentPadding()}

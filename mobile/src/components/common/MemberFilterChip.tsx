@@ -1,7 +1,9 @@
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionFilterChip } from '@/components/ui/FilterChip';
+import { IconCircle } from '@/components/ui/IconCircle';
 import { useMemberNames, useMembers } from '@/hooks/useMembers';
 
 import { MemberAvatar } from './MemberAvatar';
@@ -23,8 +25,9 @@ export function MemberFilterChip({
   const authors = [...(useMembers().data ?? []), { id: null, name: null }];
   return (
     <OptionFilterChip
-      title={t('transactions.filters.member')}
-      anyLabel={t('transactions.filters.anyMember')}
+      title={t('common.member')}
+      anyLabel={t('common.everyone')}
+      anyLeading={<IconCircle icon={Users} tone="slate" size={32} />}
       options={authors.map(({ id, name }) => ({
         value: id,
         label: getMemberName(id),

@@ -25,7 +25,7 @@ export function PagedListFooter({ query }: PagedListFooterProps): ReactNode {
   if (!isOnline) {
     return (
       <YStack padding="lg">
-        <Text {...MESSAGE_PROPS}>{t('activity.moreWhenOnline')}</Text>
+        <Text {...MESSAGE_PROPS}>{t('common.moreWhenOnline')}</Text>
       </YStack>
     );
   }

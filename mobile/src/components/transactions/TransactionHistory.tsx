@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { translateError } from '@/api/errors';
 import type { ActivityEventRead } from '@/api/generated/api.schemas';
-import { describeChanges } from '@/components/activity/describeChanges';
+import { listValueChanges } from '@/components/activity/describeChanges';
 import { getActorName, isRestore } from '@/components/activity/describeEvent';
 import { MemberAvatar } from '@/components/common/MemberAvatar';
 import { Button } from '@/components/ui/Button';
@@ -17,31 +17,34 @@ import { useRecordHistory } from '@/hooks/useActivityEvents';
 import { useClinicTime } from '@/hooks/useClinicTime';
 import { useFormat } from '@/i18n/useFormat';
 
+function getHistoryAction(event: ActivityEventRead) {
+  if (event.entity === 'photo') {
+    return event.action === 'delete' ? 'removePhoto' : 'addPhoto';
+  }
+  return isRestore(event) ? 'restore' : event.action;
+}
+
 function HistoryRow({ event }: { event: ActivityEventRead }): ReactNode {
   const { t } = useTranslation();
   const { locale } = useFormat();
   const { timeZone, formatTimestamp } = useClinicTime();
-
-  function listLines(): string[] {
-    if (event.entity === 'photo') {
-      return [t(`transactions.history.${event.action === 'delete' ? 'removePhoto' : 'addPhoto'}`)];
-    }
-    const changes = describeChanges(event, { t, locale, timeZone });
-    const action = isRestore(event) ? 'restore' : event.action;
-    return changes.length > 0 ? changes : [t(`transactions.history.${action}`)];
-  }
-
+  const changes = listValueChanges(event, { t, locale, timeZone });
   return (
     <XStack {...ROW_LAYOUT} alignItems="flex-start">
       <YStack paddingTop={3}>
         <MemberAvatar memberId={event.actor_id} name={event.actor_name} size={32} />
       </YStack>
       <YStack flex={1} gap={1}>
-        {listLines().map((line) => (
-          <Text key={line} selectable weight="medium">
-            {line}
-          </Text>
-        ))}
+        {changes.length === 0 && (
+          <Text weight="medium">{t(`transactions.history.${getHistoryAction(event)}`)}</Text>
+        )}
+        <YStack gap={6}>
+          {changes.map(({ label, oldText, newText }) => (
+            <Text key={label} selectable weight="medium">
+              {label} <Text color="textSecondary">{`${oldText}\u00A0→`}</Text> {newText}
+            </Text>
+          ))}
+        </YStack>
         <Text variant="caption" color="textSecondary">
           {`${getActorName(event, t)} · ${formatTimestamp(event.at)}`}
         </Text>

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -17,8 +18,9 @@ import { useTransactionList } from '@/hooks/useTransactionList';
 import { type Transaction, useCanEditTransaction } from '@/hooks/useTransactions';
 import { useFormat } from '@/i18n/useFormat';
 import { excludeDeleting } from '@/sync/overlay';
+import { hasActiveFilter } from '@/utils/filters';
 import { sumByCurrency } from '@/utils/totals';
-import { hasActiveFilter, type TransactionFilters } from '@/utils/transactionFilters';
+import type { TransactionFilters } from '@/utils/transactionFilters';
 
 import { TransactionRow } from './TransactionRow';
 
@@ -100,10 +102,24 @@ function EmptyList({ filters, onClearFilters }: TransactionListProps): ReactNode
   );
 }
 
+function NoOfflineResults(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      subject="receipt"
+      icon={CloudOff}
+      tone="amber"
+      title={t('transactions.noOfflineResults.title')}
+      message={t('transactions.noOfflineResults.message')}
+    />
+  );
+}
+
 export function TransactionList(props: TransactionListProps): ReactNode {
   const { isAdmin } = useMe();
   const { today } = useClinicTime();
   const { transactions, query, isDayComplete } = useTransactionList(props.filters);
+  const isOfflineSearch = query.isPaused && hasActiveFilter(props.filters);
   return (
     <DayGroupedList
       items={transactions}
@@ -114,6 +130,7 @@ export function TransactionList(props: TransactionListProps): ReactNode {
         (isAdmin || date === today) && isDayComplete(date) && <DayNetTotals transactions={items} />
       }
       emptyState={<EmptyList {...props} />}
+      fallback={isOfflineSearch ? <NoOfflineResults /> : undefined}
     />
   );
 }

@@ -8,6 +8,11 @@ import { SHORTCUT_ICONS } from '@/components/shortcuts/shortcutIcons';
 import { useShortcut } from '@/hooks/useShortcuts';
 import type { Tone } from '@/theme/colors';
 
+export const TYPE_APPEARANCES = {
+  income: { icon: ArrowDownLeft, tone: 'green' },
+  expense: { icon: ArrowUpRight, tone: 'red' },
+} as const;
+
 type AppearanceFields = Pick<TransactionRead, 'type' | 'shortcut_id'> &
   Partial<Pick<TransactionRead, 'created_by'>>;
 
@@ -23,7 +28,5 @@ export function useTransactionAppearance(transaction: AppearanceFields): {
   if (transaction.created_by === null) {
     return { icon: Repeat, tone: 'violet' };
   }
-  return transaction.type === 'income'
-    ? { icon: ArrowDownLeft, tone: 'green' }
-    : { icon: ArrowUpRight, tone: 'red' };
+  return TYPE_APPEARANCES[transaction.type];
 }

@@ -27,6 +27,7 @@ export interface OptionFilterChipProps<Value> {
   title: string;
   /** The label of the first option, which removes the filter. */
   anyLabel: string;
+  anyLeading?: ReactNode;
   options: Option<Value>[];
   value: Value | undefined;
   onChange: (value: Value | undefined) => void;
@@ -35,6 +36,7 @@ export interface OptionFilterChipProps<Value> {
 /** A filter whose value is chosen from a sheet of options. */
 export function OptionFilterChip<Value>({
   anyLabel,
+  anyLeading,
   options,
   ...props
 }: OptionFilterChipProps<Value>): ReactNode {
@@ -48,7 +50,7 @@ export function OptionFilterChip<Value>({
       />
       <OptionSheet
         {...props}
-        options={[{ value: undefined, label: anyLabel }, ...options]}
+        options={[{ value: undefined, label: anyLabel, leading: anyLeading }, ...options]}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
       />

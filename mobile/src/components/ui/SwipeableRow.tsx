@@ -14,6 +14,10 @@ const UNREACHABLE_DRAG_OFFSET = 10_000;
 
 let lastOpenedRow: SwipeableMethods | null = null;
 
+export function closeOpenRow(): void {
+  lastOpenedRow?.close();
+}
+
 export interface SwipeAction {
   label: string;
   icon: LucideIcon;
@@ -36,6 +40,7 @@ export function SwipeableRow({ itemKey, actions, children }: SwipeableRowProps):
 
   useLayoutEffect(() => {
     if (row.current === lastOpenedRow) {
+      // reset skips the animation, and close reports the new state.
       row.current?.reset();
       row.current?.close();
     }
@@ -43,7 +48,7 @@ export function SwipeableRow({ itemKey, actions, children }: SwipeableRowProps):
 
   function closeOtherRow(): void {
     if (lastOpenedRow !== row.current) {
-      lastOpenedRow?.close();
+      closeOpenRow();
     }
     lastOpenedRow = row.current;
   }

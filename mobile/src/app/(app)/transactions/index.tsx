@@ -12,11 +12,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import {
-  hasActiveFilter,
-  parseTransactionFilters,
-  type TransactionRouteParams,
-} from '@/utils/transactionFilters';
+import { hasActiveFilter } from '@/utils/filters';
+import { parseTransactionFilters, type TransactionRouteParams } from '@/utils/transactionFilters';
 
 export default function TransactionsScreen(): ReactNode {
   const { t } = useTranslation();

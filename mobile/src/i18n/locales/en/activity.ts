@@ -4,7 +4,6 @@ export const activity = {
   anyEntity: 'All records',
   showAll: 'Show all activity',
   restore: 'Restore',
-  moreWhenOnline: 'That’s all that is stored on this phone. The rest loads when you’re online.',
   noResults: { title: 'No matching activity', message: 'Try another member or record type.' },
   entities: {
     transaction: 'Transactions',

@@ -10,11 +10,13 @@ export const transactions = {
     title: 'No matching transactions',
     message: 'Try another search, or remove a filter.',
   },
+  noOfflineResults: {
+    title: 'No matches on this phone',
+    message: 'Offline, only recent transactions can be searched. The rest load when you’re online.',
+  },
   filters: {
     clear: 'Clear filters',
     remove: 'Remove filter: {{label}}',
-    member: 'Member',
-    anyMember: 'Everyone',
     anyType: 'Income and expense',
     anyCurrency: 'All currencies',
     anyPaymentMethod: 'All methods',
@@ -65,7 +67,7 @@ export const transactions = {
   },
   deleted: {
     title: 'This transaction was deleted',
-    message: 'It counts in no total. An administrator can restore it.',
+    message: 'It is left out of all lists and totals until an administrator restores it.',
   },
   restore: { action: 'Restore transaction', done: 'Transaction restored' },
 };

@@ -4,7 +4,6 @@ export const activity = {
   anyEntity: 'Tüm kayıtlar',
   showAll: 'Tüm hareketleri göster',
   restore: 'Geri yükle',
-  moreWhenOnline: 'Bu telefonda kayıtlı olanlar bu kadar. Devamı bağlantı kurulunca yüklenir.',
   noResults: { title: 'Eşleşen hareket yok', message: 'Başka bir kişi ya da kayıt türü seçin.' },
   entities: {
     transaction: 'İşlemler',

@@ -10,11 +10,13 @@ export const transactions = {
     title: 'Eşleşen işlem yok',
     message: 'Başka bir arama deneyin ya da bir filtreyi kaldırın.',
   },
+  noOfflineResults: {
+    title: 'Bu telefonda eşleşen işlem yok',
+    message: 'Çevrimdışıyken yalnızca son işlemler aranır. Diğerleri bağlantı kurulunca yüklenir.',
+  },
   filters: {
     clear: 'Filtreleri temizle',
     remove: 'Filtreyi kaldır: {{label}}',
-    member: 'Kişi',
-    anyMember: 'Herkes',
     anyType: 'Gelir ve gider',
     anyCurrency: 'Tüm para birimleri',
     anyPaymentMethod: 'Tüm yöntemler',
@@ -67,7 +69,7 @@ export const transactions = {
   },
   deleted: {
     title: 'Bu işlem silindi',
-    message: 'Hiçbir toplama girmez. Yönetici geri yükleyebilir.',
+    message: 'Bir yönetici geri yükleyene kadar listelere ve toplamlara girmez.',
   },
   restore: { action: 'İşlemi geri yükle', done: 'İşlem geri yüklendi' },
 };
