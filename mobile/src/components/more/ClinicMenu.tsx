@@ -38,7 +38,7 @@ export function ClinicMenu(): ReactNode {
           <MenuRow
             icon={Repeat}
             tone="violet"
-            title={t('more.recurringRules')}
+            title={t('recurringRules.title')}
             value={ruleCount?.toString()}
             onPress={() => router.navigate('/recurring-rules')}
           />
@@ -53,7 +53,7 @@ export function ClinicMenu(): ReactNode {
         <MenuRow
           icon={History}
           tone="slate"
-          title={t('more.activityLog')}
+          title={t('activity.title')}
           onPress={() => router.navigate('/activity')}
         />
         <MenuRow

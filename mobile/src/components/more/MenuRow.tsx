@@ -23,13 +23,7 @@ export interface MenuRowProps {
 /** Denser than Row, so that the whole menu fits on one screen. */
 export function MenuRow({ icon, tone, title, value, onPress }: MenuRowProps): ReactNode {
   return (
-    <Touchable
-      {...ROW_LAYOUT}
-      minHeight={50}
-      paddingVertical="sm"
-      paddingRight="md"
-      onPress={onPress}
-    >
+    <Touchable {...ROW_LAYOUT} minHeight={50} paddingVertical="sm" onPress={onPress}>
       <IconCircle icon={icon} tone={tone} size={32} />
       <XStack
         flex={1}
@@ -37,7 +31,7 @@ export function MenuRow({ icon, tone, title, value, onPress }: MenuRowProps): Re
         alignItems="center"
         justifyContent="space-between"
         columnGap="xs"
-        marginRight={-space.xs}
+        marginRight={-space.sm}
       >
         <Text weight="medium">{title}</Text>
         {value !== undefined && (

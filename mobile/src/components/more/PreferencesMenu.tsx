@@ -55,7 +55,7 @@ export function PreferencesMenu(): ReactNode {
         <MenuRow
           icon={ShieldCheck}
           tone="blue"
-          title={t('more.security')}
+          title={t('security.title')}
           onPress={() => router.navigate('/security')}
         />
         <MenuRow

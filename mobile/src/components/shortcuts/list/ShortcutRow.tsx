@@ -27,8 +27,7 @@ export function ShortcutRow({ shortcut }: ShortcutRowProps): ReactNode {
       flexDirection="row"
       alignItems="center"
       gap="md"
-      paddingLeft="md"
-      paddingRight="xs"
+      paddingHorizontal="md"
       onPress={() => router.navigate(`/shortcuts/${shortcut.id}/edit`)}
     >
       <IconCircle icon={SHORTCUT_ICONS[shortcut.icon]} tone={shortcut.color} />

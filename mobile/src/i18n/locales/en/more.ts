@@ -1,10 +1,7 @@
 export const more = {
   clinicGroup: 'Clinic',
   preferencesGroup: 'Preferences',
-  recurringRules: 'Recurring rules',
-  activityLog: 'Activity log',
   notifications: 'Notifications',
-  security: 'Security',
   signOut: {
     action: 'Sign out',
     unsentTitle_one: '{{count}} entry hasn’t been sent',

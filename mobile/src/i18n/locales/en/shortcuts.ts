@@ -8,7 +8,7 @@ export const shortcuts = {
     message: 'Save the operations you record most, with their prices. Each then takes two taps.',
   },
   reorder: {
-    hint: 'Drag to reorder. Today shows the top six first.',
+    hint: 'Drag to set the order your team sees on Today.',
     handle: 'Reorder {{label}}',
     moveUp: 'Move up',
     moveDown: 'Move down',

@@ -1,10 +1,7 @@
 export const more = {
   clinicGroup: 'Klinik',
   preferencesGroup: 'Tercihler',
-  recurringRules: 'Düzenli işlemler',
-  activityLog: 'Hareket geçmişi',
   notifications: 'Bildirimler',
-  security: 'Güvenlik',
   signOut: {
     action: 'Çıkış yap',
     unsentTitle_one: '{{count}} kayıt henüz gönderilmedi',

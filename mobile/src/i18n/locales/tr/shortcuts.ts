@@ -9,7 +9,7 @@ export const shortcuts = {
       'En sık yaptığınız işlemleri ücretleriyle ekleyin; her biri iki dokunuşla kaydedilsin.',
   },
   reorder: {
-    hint: 'Sıralamak için sürükleyin. İlk altısı Bugün ekranında kaydırmadan görünür.',
+    hint: 'Bugün ekranındaki sırayı sürükleyerek belirleyin.',
     handle: '{{label}} kısayolunu taşı',
     moveUp: 'Yukarı taşı',
     moveDown: 'Aşağı taşı',
