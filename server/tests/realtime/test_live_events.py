@@ -1,10 +1,11 @@
+import asyncio
 import time
 
 import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
 
 from tests.factories import create_appointment, create_shortcut, create_transaction
-from tests.live_server import connect_socket, run_worker
+from tests.live_server import EVENT_TIMEOUT_SECONDS, connect_socket, run_worker
 from vezne.auth.tokens import AccessClaims, decode_token, encode_token
 
 LISTEN_CONNECTIONS = (
@@ -103,3 +104,17 @@ async def test_losing_the_listen_connection_closes_sockets(owner_connection, ass
     await owner_connection.execute(f"SELECT pg_terminate_backend(pid) {LISTEN_CONNECTIONS}")
 
     assert await assistant_socket.wait_for_event("disconnect") == "server disconnect"
+
+
+async def test_database_failure_refuses_the_socket(worker_url, admin_client, monkeypatch):
+    async def raise_connection_error(*_arguments):
+        raise ConnectionResetError
+
+    monkeypatch.setattr("vezne.realtime.sockets.authenticate_member", raise_connection_error)
+
+    with pytest.raises(SocketConnectionError, match="failed to connect"):
+        async with (
+            asyncio.timeout(EVENT_TIMEOUT_SECONDS / 2),
+            connect_socket(worker_url, admin_client.tokens["access_token"]),
+        ):
+            pass

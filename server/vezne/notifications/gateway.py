@@ -5,7 +5,7 @@ import logging
 from collections.abc import Sequence
 from typing import Protocol
 
-from vezne.database import Database
+from vezne.database import ROUTING_ROLE, create_role_engine
 from vezne.realtime.schemas import NotificationMessage
 from vezne.realtime.service import publish_messages
 
@@ -24,14 +24,15 @@ class SocketPushGateway:
     """Sends each notification to its recipient's sockets, on whichever worker holds them."""
 
     def __init__(self, database_url: str) -> None:
-        self._database = Database(database_url)
+        engine = create_role_engine(database_url, ROUTING_ROLE, pool_size=1)
+        self._engine = engine.execution_options(isolation_level="AUTOCOMMIT")
 
     async def send(self, messages: Sequence[NotificationMessage]) -> None:
-        async with self._database.begin_routing() as db_session:
-            await publish_messages(db_session, *messages)
+        async with self._engine.connect() as connection:
+            await publish_messages(connection, *messages)
 
     async def close(self) -> None:
-        await self._database.close()
+        await self._engine.dispose()
 
 
 class PushDispatcher:

@@ -1,12 +1,12 @@
 """Stores notifications in the database transaction of the event that causes them."""
 
 from collections.abc import Collection
-from dataclasses import dataclass
-from functools import partial
+from dataclasses import dataclass, fields
+from functools import cache, partial
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import Select, literal, select
+from sqlalchemy import Executable, Select, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -48,6 +48,29 @@ def select_subscribers(notification_type: NotificationType) -> Select[UUID, UUID
     )
 
 
+@cache
+def build_insert(notification_type: NotificationType, *, admin_only: bool) -> Executable:
+    """Insert a row for each subscriber. The parameters are the fields of a NotificationDraft."""
+    columns = Notification.__table__.c
+    values = {
+        field.name: bindparam(field.name, type_=columns[field.name].type)
+        for field in fields(NotificationDraft)
+    }
+    recipients = (
+        select_subscribers(notification_type)
+        .add_columns(*values.values())
+        .where(Member.id.is_distinct_from(values["actor_id"]))
+    )
+    if admin_only:
+        recipients = recipients.where(Member.role == MemberRole.ADMIN)
+    return (
+        insert(Notification)
+        .from_select(["clinic_id", "member_id", *values], recipients)
+        .on_conflict_do_nothing()
+        .returning(Notification.clinic_id, Notification.member_id, Notification.id)
+    )
+
+
 async def notify_members(
     db_session: AsyncSession, draft: NotificationDraft, *, admin_only: bool = False
 ) -> None:
@@ -56,20 +79,9 @@ async def notify_members(
     The caller must hold the clinic's lock. It makes ids ascend in commit order, which phones rely
     on when they fetch with after_id.
     """
-    values = draft.build_column_values()
-    columns = Notification.__table__.c
-    recipients = (
-        select_subscribers(draft.type)
-        .add_columns(*(literal(value, columns[name].type) for name, value in values.items()))
-        .where(Member.id.is_distinct_from(draft.actor_id))
-    )
-    if admin_only:
-        recipients = recipients.where(Member.role == MemberRole.ADMIN)
-    rows = await db_session.execute(
-        insert(Notification)
-        .from_select(["clinic_id", "member_id", *values], recipients)
-        .on_conflict_do_nothing()
-        .returning(Notification.clinic_id, Notification.member_id, Notification.id)
+    connection = await db_session.connection()
+    rows = await connection.execute(
+        build_insert(draft.type, admin_only=admin_only), draft.build_column_values()
     )
     messages = [NotificationMessage(type=draft.type, **row) for row in rows.mappings()]
     if messages:

@@ -1,5 +1,5 @@
 from sqlalchemy import text
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from vezne.realtime.schemas import WorkerMessage
 
@@ -8,7 +8,9 @@ CHANNEL = "vezne_events"
 NOTIFY = text("SELECT pg_notify(:channel, unnest(CAST(:payloads AS text[])))")
 
 
-async def publish_messages(db_session: AsyncSession, *messages: WorkerMessage) -> None:
+async def publish_messages(
+    executor: AsyncSession | AsyncConnection, *messages: WorkerMessage
+) -> None:
     """Send messages to every worker. PostgreSQL delivers them only if the transaction commits."""
     payloads = [message.model_dump_json() for message in messages]
-    await db_session.execute(NOTIFY, {"channel": CHANNEL, "payloads": payloads})
+    await executor.execute(NOTIFY, {"channel": CHANNEL, "payloads": payloads})

@@ -1,6 +1,7 @@
 """The socket.io server of one worker: authenticates sockets and emits live events to them."""
 
 import asyncio
+import logging
 from uuid import UUID
 
 import socketio
@@ -19,6 +20,8 @@ from vezne.realtime.schemas import (
     WorkerMessage,
 )
 from vezne.resources import Resources
+
+logger = logging.getLogger(__name__)
 
 
 def get_role_room(clinic_id: UUID, role: MemberRole) -> str:
@@ -46,6 +49,9 @@ class SocketServer:
             transports=["websocket"],
             cors_allowed_origins="*",
             max_http_buffer_size=8_192,
+            # With the default loggers, the library adds its own handlers, which redact nothing.
+            logger=logging.getLogger("socketio"),
+            engineio_logger=logging.getLogger("engineio"),
         )
         self._server.on("connect", self._handle_connect)
         self._server.on("disconnect", self._handle_disconnect)
@@ -92,6 +98,10 @@ class SocketServer:
             member = await self._authenticate_member(claims)
         except UnauthorizedError as error:
             raise SocketRefusedError(ErrorCode.UNAUTHORIZED) from error
+        except Exception as error:
+            # After any other exception socket.io sends no answer, and the client waits forever.
+            logger.warning("Socket authentication failed: %s", type(error).__name__)
+            raise SocketRefusedError(ErrorCode.DATABASE_UNAVAILABLE) from error
         await self._server.enter_room(socket_id, get_session_room(claims.auth_session_id))
         await self._server.enter_room(socket_id, get_role_room(member.clinic_id, member.role))
         await self._server.enter_room(socket_id, get_member_room(member.clinic_id, member.id))
