@@ -20,6 +20,7 @@ export interface PhotoStore {
   /** Resolves to the URI of the image that expo-image has cached under cacheKey, or to null. */
   findCachedImage(cacheKey: string): Promise<string | null>;
   clearImageCache(): Promise<void>;
+  /** Does nothing unless uri is in the app's cache, so a library's original is never removed. */
   removeTemporaryFile(uri: string): Promise<void>;
   clearTemporaryFiles(): Promise<void>;
 }
@@ -93,7 +94,11 @@ export const devicePhotoStore: PhotoStore = {
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
 
-  removeTemporaryFile: async (uri) => removeIfExists(new File(uri)),
+  async removeTemporaryFile(uri) {
+    if (uri.startsWith(Paths.cache.uri)) {
+      removeIfExists(new File(uri));
+    }
+  },
 
   async clearTemporaryFiles() {
     TEMPORARY_DIRECTORIES.forEach((name) => removeIfExists(new Directory(Paths.cache, name)));

@@ -58,3 +58,15 @@ it.each(['Camera', 'ImagePicker', 'ImageManipulator', 'uploads'])(
     expect(file.exists).toBe(false);
   },
 );
+
+it.each([
+  ['cache', false],
+  ['document', true],
+] as const)('after removeTemporaryFile, a file in %s exists: %s', async (root, expected) => {
+  const file = new File(Paths[root], 'original.jpg');
+  file.create();
+
+  await devicePhotoStore.removeTemporaryFile(file.uri);
+
+  expect(file.exists).toBe(expected);
+});

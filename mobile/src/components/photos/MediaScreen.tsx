@@ -1,6 +1,6 @@
 import { Theme } from '@tamagui/core';
 import { YStack } from '@tamagui/stacks';
-import { useIsFocused } from 'expo-router';
+import { Stack, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -9,6 +9,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/theme/metrics';
 import { ColorSchemeContext } from '@/theme/usePalette';
 import type { Size } from '@/utils/zoom';
+
+// On iOS, a back swipe from anywhere on the screen would take over paging and panning.
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export interface MediaScreenProps {
   children?: ReactNode;
@@ -20,6 +23,7 @@ export function MediaScreen({ children }: MediaScreenProps): ReactNode {
   const isFocused = useIsFocused();
   return (
     <ColorSchemeContext value="dark">
+      <Stack.Screen options={SCREEN_OPTIONS} />
       <Theme name="dark">
         <YStack
           flex={1}

@@ -95,7 +95,7 @@ export function CameraCapture({
             {reviewedDraft && (
               <YStack position="absolute" inset={0} backgroundColor="media">
                 <Image
-                  alt={t('photos.photo')}
+                  accessibilityLabel={t('photos.photo')}
                   source={reviewedDraft.uri}
                   contentFit="contain"
                   cachePolicy="memory"
