@@ -26,7 +26,7 @@ test('each period', async ({ page, t, openReports, captureScreen }) => {
   await chart.waitFor();
   await captureScreen('reports-month');
 
-  for (const period of ['year', 'week', 'day']) {
+  for (const period of ['day', 'week', 'year']) {
     await page.getByRole('radio', { name: t(`common.periods.${period}`), exact: true }).click();
     await getButton(page, t('reports.previousPeriod')).click();
     await chart.waitFor();
@@ -82,7 +82,7 @@ test('offline, with an unsent entry', async ({ page, t, admin, openReports, capt
   await getButton(page, /^Consultation ₺/).click();
   await getButton(page, t('common.save')).click();
   await page.getByRole('tab', { name: t('common.tabs.reports') }).click();
-  await getButton(page, t('sync.offlineWithCount', { count: 1 })).waitFor();
+  await page.getByText(t('reports.uncounted', { count: 1 })).waitFor();
   await captureScreen('reports-offline');
 
   await getButton(page, t('reports.previousPeriod')).click();

@@ -4,6 +4,7 @@ import { toClinicDate } from '@/utils/clinicTime';
 import { addPeriods, getPeriodRange } from '@/utils/periods';
 
 import type { ApiClient } from './apiClient';
+import { getButton } from './app';
 
 /** The first date of the month that is monthOffset months from the current one in Istanbul. */
 export function getMonthStart(monthOffset: number) {
@@ -32,10 +33,8 @@ export async function pickDate(
   selectLabel = 'Select',
 ) {
   await page.getByRole('button', { name: `${fieldLabel}: ` }).click();
-  const input = page.locator('input[type="date"]');
-  await input.fill(date);
-  await page.getByRole('button', { name: selectLabel, exact: true }).click();
-  await input.waitFor({ state: 'detached' });
+  await page.getByRole('textbox', { name: fieldLabel }).fill(date);
+  await getButton(page, selectLabel).click();
 }
 
 /** Drag one finger across the middle of the report's chart, and leave it on the screen. */

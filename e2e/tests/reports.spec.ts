@@ -76,6 +76,15 @@ test('a horizontal drag on the chart shows the values under the finger', async (
   await expect(page.getByRole('tooltip')).toHaveText(/, 1 .*Income₺1,500/);
 });
 
+test('a vertical drag on the chart scrolls the screen', async ({ page, admin }) => {
+  await admin.createTransaction();
+  await openReports(page, admin);
+
+  await dragOnChart(page, CHART_TITLE, { x: 0, y: -200 });
+
+  await expect(page.getByRole('radio', { name: 'TRY net' })).not.toBeInViewport();
+});
+
 test('the period downloads as a workbook', async ({ page, admin }) => {
   await admin.createTransaction();
   await openReports(page, admin);

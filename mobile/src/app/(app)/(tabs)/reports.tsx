@@ -1,3 +1,4 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,8 +9,8 @@ import { PeriodControls } from '@/components/reports/PeriodControls';
 import { ReportBody } from '@/components/reports/ReportBody';
 import { usePeriodSelection } from '@/components/reports/usePeriodSelection';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { Chip } from '@/components/ui/Chip';
 import { TabHeader } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { useClinicTime } from '@/hooks/useClinicTime';
 import { useMe } from '@/hooks/useMe';
@@ -25,9 +26,9 @@ export default function ReportsScreen(): ReactNode {
   const adminActions = (
     <>
       {!selection.isCurrent && (
-        <Chip
-          isSelected
-          label={t(`reports.currentPeriod.${selection.period}`)}
+        <IconButton
+          icon={CalendarCheck}
+          label={t('reports.currentPeriod')}
           onPress={selection.returnToToday}
         />
       )}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Circle, G, Line, Path } from 'react-native-svg';
+import { Circle, Defs, G, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { usePalette } from '@/theme/usePalette';
 import type { ChartLayout, CurveAmounts } from '@/utils/chartLayout';
@@ -40,7 +40,13 @@ export function ChartCurves({ layout, curves, selectedIndex }: ChartCurvesProps)
         const markedAmount = curves[name].at(markedIndex);
         return (
           <G key={name}>
-            <Path d={buildAreaPath(curves[name])} fill={color} fillOpacity={0.1} />
+            <Defs>
+              <LinearGradient id={`${name}-fill`} x1={0} y1={0} x2={0} y2={1}>
+                <Stop offset={0} stopColor={color} stopOpacity={0.2} />
+                <Stop offset={1} stopColor={color} stopOpacity={0.01} />
+              </LinearGradient>
+            </Defs>
+            <Path d={buildAreaPath(curves[name])} fill={`url(#${name}-fill)`} />
             <Path d={buildLinePath(curves[name])} stroke={color} strokeWidth={2.25} />
             {markedAmount !== undefined && (
               <Circle

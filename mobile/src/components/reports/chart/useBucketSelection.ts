@@ -52,7 +52,7 @@ export function useBucketSelection(findNearestBucket: (x: number) => number): Bu
   }, [selectedIndex, isDragging]);
 
   const horizontalDrag = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     onActivate: startDrag,
@@ -60,14 +60,14 @@ export function useBucketSelection(findNearestBucket: (x: number) => number): Bu
     onDeactivate: endDrag,
   });
   const dragAfterHold = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     activateAfterLongPress: HOLD_DELAY_MS,
     onActivate: startDrag,
     onUpdate: selectBucket,
     onDeactivate: endDrag,
   });
   const tap = useTapGesture({
-    runOnJS: true,
+    disableReanimated: true,
     maxDistance: DRAG_THRESHOLD,
     onActivate: selectBucket,
   });

@@ -28,7 +28,12 @@ export function OperationRing({ slices, children }: OperationRingProps): ReactNo
   const palette = usePalette();
   return (
     <YStack aria-hidden width={SIZE} height={SIZE} alignItems="center" justifyContent="center">
-      <Svg viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`} style={StyleSheet.absoluteFill}>
+      <Svg
+        width={SIZE}
+        height={SIZE}
+        viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}
+        style={StyleSheet.absoluteFill}
+      >
         {computeAngles(slices).map(({ data: { tone }, ...angles }) => (
           <Path key={tone} d={buildArcPath({ ...angles, ...RADII }) ?? ''} fill={palette[tone]} />
         ))}

@@ -3,7 +3,7 @@ export const reports = {
   previousPeriod: 'Previous period',
   nextPeriod: 'Next period',
   soFar: 'so far',
-  currentPeriod: { day: 'Today', week: 'This week', month: 'This month', year: 'This year' },
+  currentPeriod: 'Go to the current period',
   currencyNet: '{{currency}} net',
   transactionCount_one: '{{count}} transaction',
   transactionCount_other: '{{count}} transactions',

@@ -3,7 +3,7 @@ export const reports = {
   previousPeriod: 'Önceki dönem',
   nextPeriod: 'Sonraki dönem',
   soFar: 'şu ana kadar',
-  currentPeriod: { day: 'Bugün', week: 'Bu hafta', month: 'Bu ay', year: 'Bu yıl' },
+  currentPeriod: 'Güncel döneme dön',
   currencyNet: '{{currency}} net',
   transactionCount_one: '{{count}} işlem',
   transactionCount_other: '{{count}} işlem',
