@@ -2,7 +2,8 @@ import type { ApiClient } from '../support/apiClient';
 import { getButton, getVisibleText } from '../support/app';
 import { expireTrial } from '../support/database';
 import { goOffline } from '../support/network';
-import { createRule, getMonthStart, pickDate } from '../support/reports';
+import { pickFieldValue } from '../support/pickers';
+import { createRule, getMonthStart } from '../support/reports';
 import { test as base } from '../support/screenshots';
 
 const test = base.extend<{ openRules: (admin?: ApiClient) => Promise<void> }>({
@@ -42,7 +43,7 @@ test('a first rule', async ({ page, t, admin, openRules, captureScreen }) => {
   await getButton(page, t('recurringRules.add')).click();
   await captureScreen('rules-new');
 
-  await pickDate(page, t('recurringRules.startDate'), getMonthStart(-3), t('common.select'));
+  await pickFieldValue(page, t('recurringRules.startDate'), getMonthStart(-3));
   await dueDayField.click();
   await captureScreen('rules-month-day');
 
@@ -51,7 +52,7 @@ test('a first rule', async ({ page, t, admin, openRules, captureScreen }) => {
   await captureScreen('rules-preview');
 
   await page.getByRole('radio', { name: t('recurringRules.frequencies.weekly') }).click();
-  await pickDate(page, t('recurringRules.startDate'), '2005-01-01', t('common.select'));
+  await pickFieldValue(page, t('recurringRules.startDate'), '2005-01-01');
   await getButton(page, t('common.save')).click();
   await page.getByRole('alert').filter({ hasText: '600' }).waitFor();
   await captureScreen('rules-invalid');

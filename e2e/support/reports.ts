@@ -4,7 +4,6 @@ import { toClinicDate } from '@/utils/clinicTime';
 import { addPeriods, getPeriodRange } from '@/utils/periods';
 
 import type { ApiClient } from './apiClient';
-import { getButton } from './app';
 
 /** The first date of the month that is monthOffset months from the current one in Istanbul. */
 export function getMonthStart(monthOffset: number) {
@@ -24,17 +23,6 @@ export function createRule(admin: ApiClient, fields: object = {}) {
     start_date: getMonthStart(0),
     ...fields,
   });
-}
-
-export async function pickDate(
-  page: Page,
-  fieldLabel: string,
-  date: string,
-  selectLabel = 'Select',
-) {
-  await page.getByRole('button', { name: `${fieldLabel}: ` }).click();
-  await page.getByRole('textbox', { name: fieldLabel }).fill(date);
-  await getButton(page, selectLabel).click();
 }
 
 /** Drag one finger across the middle of the report's chart, and leave it on the screen. */

@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import type { ApiClient } from '../support/apiClient';
 import { getButton, getVisibleText, pressDigits, signIn } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { createRule, pickDate } from '../support/reports';
+import { pickFieldValue } from '../support/pickers';
+import { createRule } from '../support/reports';
 
 async function openRules(page: Page, admin: ApiClient) {
   await signIn(page, admin);
@@ -21,8 +22,8 @@ test('a monthly rule on day 31 generates a transaction on the last day of Februa
   await getButton(page, /^Amount/).click();
   await pressDigits(page, '24000');
   await getButton(page, 'Done').click();
-  await pickDate(page, 'Starts', '2025-01-01');
-  await pickDate(page, 'Ends', '2025-03-31');
+  await pickFieldValue(page, 'Starts', '2025-01-01');
+  await pickFieldValue(page, 'Ends', '2025-03-31');
   await getButton(page, /^Due day/).click();
   await page.getByRole('radio', { name: 'Monthly, day 31' }).click();
 

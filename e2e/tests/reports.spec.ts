@@ -82,7 +82,7 @@ test('a vertical drag on the chart scrolls the screen', async ({ page, admin }) 
 
   await dragOnChart(page, CHART_TITLE, { x: 0, y: -200 });
 
-  await expect(page.getByRole('radio', { name: 'TRY net' })).not.toBeInViewport();
+  await expect(page.getByText('₺1,500 more than')).not.toBeInViewport();
 });
 
 test('the period downloads as a workbook', async ({ page, admin }) => {

@@ -27,7 +27,6 @@ export interface ChartLayout {
   ticks: MinorUnits[];
   getX: (bucketIndex: number) => number;
   getY: (amount: MinorUnits) => number;
-  findNearestBucket: (x: number) => number;
   buildLinePath: (amounts: MinorUnits[]) => string;
   buildAreaPath: (amounts: MinorUnits[]) => string;
 }
@@ -47,13 +46,22 @@ export function getCurveAmounts(series: SeriesBucket[], startedBucketCount: numb
   };
 }
 
+export function findNearestBucket(
+  x: number,
+  { left, right }: Pick<PlotArea, 'left' | 'right'>,
+  bucketCount: number,
+): number {
+  const toBucketIndex = scaleLinear([left, right], [0, bucketCount - 1]).clamp(true);
+  return Math.round(toBucketIndex(x));
+}
+
 export function buildChartLayout(
   curves: CurveAmounts,
   bucketCount: number,
   plot: PlotArea,
 ): ChartLayout {
   const maxAmount = Math.max(MIN_AXIS_AMOUNT, ...Object.values(curves).flat());
-  const xScale = scaleLinear([0, bucketCount - 1], [plot.left, plot.right]).clamp(true);
+  const xScale = scaleLinear([0, bucketCount - 1], [plot.left, plot.right]);
   const yScale = scaleLinear([0, maxAmount], [plot.bottom, plot.top]).nice(APPROXIMATE_TICK_COUNT);
   const getPointX = (_amount: MinorUnits, bucketIndex: number): number => xScale(bucketIndex);
   // A monotone curve never overshoots its points, so it cannot dip below zero.
@@ -64,7 +72,6 @@ export function buildChartLayout(
     ticks: yScale.ticks(APPROXIMATE_TICK_COUNT),
     getX: xScale,
     getY: yScale,
-    findNearestBucket: (x) => Math.round(xScale.invert(x)),
     buildLinePath: (amounts) => buildLine(amounts) ?? '',
     buildAreaPath: (amounts) => buildArea(amounts) ?? '',
   };

@@ -1,4 +1,4 @@
-import { buildChartLayout, getCurveAmounts } from '@/utils/chartLayout';
+import { buildChartLayout, findNearestBucket, getCurveAmounts } from '@/utils/chartLayout';
 
 import { buildBucket } from '../support/reportBuilders';
 
@@ -47,12 +47,14 @@ describe('buildChartLayout', () => {
   ])('gives a maximum of %i round ticks that cover it', (maxAmount, expected) => {
     expect(buildLayout([0, maxAmount]).ticks).toEqual(expected);
   });
+});
 
+describe('findNearestBucket', () => {
   it.each([
     [0, 0],
     [160, 1],
     [999, 3],
   ])('maps x %i to bucket %i', (x, expected) => {
-    expect(buildLayout([0, 0, 0, 0]).findNearestBucket(x)).toBe(expected);
+    expect(findNearestBucket(x, PLOT, 4)).toBe(expected);
   });
 });

@@ -54,12 +54,18 @@ export function ReportContent({
   const sectionProps = { currencyReport, onOpenTransactions: openTransactions };
   return (
     <>
-      <CurrencyCards reports={currencies} selectedCurrency={currency} onSelect={onCurrencyChange} />
+      {currencies.length > 1 && (
+        <CurrencyCards
+          reports={currencies}
+          selectedCurrency={currency}
+          onSelect={onCurrencyChange}
+        />
+      )}
       <Card gap="md">
         <NetHeadline currencyReport={currencyReport} previousPeriodName={labels.previousPeriod} />
-        {/* The key drops a selected bucket index, which another kind of period may lack. */}
+        {/* The key drops a selected bucket index, which a shorter series may lack. */}
         <ReportChart
-          key={report.period}
+          key={currencyReport.series.length}
           report={report}
           currencyReport={currencyReport}
           labels={labels}

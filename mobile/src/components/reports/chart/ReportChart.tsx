@@ -57,7 +57,7 @@ export function ReportChart({ report, currencyReport, labels }: ReportChartProps
     right: width - INSETS.right,
     bottom: HEIGHT - INSETS.bottom,
   });
-  const { selectedIndex, gesture } = useBucketSelection(layout.findNearestBucket);
+  const { selectedIndex, gesture } = useBucketSelection(layout.plot, series.length);
   const bucketLabels = series.map((_, index) => labels.getBucketLabels(index));
 
   function describeBucket(bucket: SeriesBucket, index: number): string {

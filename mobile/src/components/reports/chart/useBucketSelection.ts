@@ -1,12 +1,15 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import {
   type ComposedGesture,
+  type PanGestureConfig,
+  type TapGestureConfig,
   useCompetingGestures,
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
 
 import { playSelectionHaptic } from '@/services/haptics';
+import { findNearestBucket, type PlotArea } from '@/utils/chartLayout';
 
 const DRAG_THRESHOLD = 8;
 const HOLD_DELAY_MS = 200;
@@ -17,26 +20,46 @@ export interface BucketSelection {
   gesture: ComposedGesture;
 }
 
+interface GestureConfigs {
+  horizontalDrag: PanGestureConfig;
+  dragAfterHold: PanGestureConfig;
+  tap: TapGestureConfig;
+}
+
+function buildGestureConfigs(
+  onTouch: (event: { x: number }) => void,
+  onDraggingChange: (isDragging: boolean) => void,
+): GestureConfigs {
+  const drag: PanGestureConfig = {
+    disableReanimated: true,
+    onActivate(event) {
+      onDraggingChange(true);
+      onTouch(event);
+    },
+    onUpdate: onTouch,
+    onDeactivate: () => onDraggingChange(false),
+  };
+  return {
+    horizontalDrag: {
+      ...drag,
+      activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+      failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    },
+    dragAfterHold: { ...drag, activateAfterLongPress: HOLD_DELAY_MS },
+    tap: { disableReanimated: true, maxDistance: DRAG_THRESHOLD, onActivate: onTouch },
+  };
+}
+
 /**
  * A tap, a hold or a horizontal drag selects the bucket under the finger, until shortly after the
  * finger lifts. A vertical drag activates no gesture, so the screen scrolls.
  */
-export function useBucketSelection(findNearestBucket: (x: number) => number): BucketSelection {
+export function useBucketSelection(
+  { left, right }: PlotArea,
+  bucketCount: number,
+): BucketSelection {
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [isDragging, setIsDragging] = useState(false);
-
-  function selectBucket({ x }: { x: number }): void {
-    setSelectedIndex(findNearestBucket(x));
-  }
-
-  function startDrag(event: { x: number }): void {
-    setIsDragging(true);
-    selectBucket(event);
-  }
-
-  function endDrag(): void {
-    setIsDragging(false);
-  }
 
   useEffect(() => {
     if (selectedIndex !== null) {
@@ -51,25 +74,19 @@ export function useBucketSelection(findNearestBucket: (x: number) => number): Bu
     }
   }, [selectedIndex, isDragging]);
 
-  const horizontalDrag = usePanGesture({
-    disableReanimated: true,
-    activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-    failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-    onActivate: startDrag,
-    onUpdate: selectBucket,
-    onDeactivate: endDrag,
-  });
-  const dragAfterHold = usePanGesture({
-    disableReanimated: true,
-    activateAfterLongPress: HOLD_DELAY_MS,
-    onActivate: startDrag,
-    onUpdate: selectBucket,
-    onDeactivate: endDrag,
-  });
-  const tap = useTapGesture({
-    disableReanimated: true,
-    maxDistance: DRAG_THRESHOLD,
-    onActivate: selectBucket,
-  });
-  return { selectedIndex, gesture: useCompetingGestures(horizontalDrag, dragAfterHold, tap) };
+  // A new config object resets its handler, which must not happen on each render of a drag.
+  const configs = useMemo(
+    () =>
+      buildGestureConfigs(
+        ({ x }) => setSelectedIndex(findNearestBucket(x, { left, right }, bucketCount)),
+        setIsDragging,
+      ),
+    [left, right, bucketCount],
+  );
+  const gesture = useCompetingGestures(
+    usePanGesture(configs.horizontalDrag),
+    usePanGesture(configs.dragAfterHold),
+    useTapGesture(configs.tap),
+  );
+  return { selectedIndex, gesture };
 }
