@@ -75,7 +75,7 @@ export function ReportChart({ report, currencyReport, labels }: ReportChartProps
 
   return (
     <YStack gap="xs">
-      <GestureDetector gesture={gesture} touchAction="pan-y">
+      <GestureDetector gesture={gesture}>
         <View accessible role="img" aria-label={textEquivalent}>
           <Svg width={width} height={HEIGHT}>
             <ChartCurves layout={layout} curves={curves} selectedIndex={selectedIndex} />
