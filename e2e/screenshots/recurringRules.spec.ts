@@ -53,8 +53,10 @@ test('a first rule', async ({ page, t, admin, openRules, captureScreen }) => {
 
   await page.getByRole('radio', { name: t('recurringRules.frequencies.weekly') }).click();
   await pickFieldValue(page, t('recurringRules.startDate'), '2005-01-01');
+  await page.getByRole('alert').filter({ hasText: '600' }).scrollIntoViewIfNeeded();
+  await captureScreen('rules-over-limit');
+
   await getButton(page, t('common.save')).click();
-  await page.getByRole('alert').filter({ hasText: '600' }).waitFor();
   await captureScreen('rules-invalid');
 
   await dueDayField.click();

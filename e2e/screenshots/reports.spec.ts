@@ -31,9 +31,11 @@ test('each period', async ({ page, t, openReports, captureScreen }) => {
     await getButton(page, t('reports.previousPeriod')).click();
     await chart.waitFor();
     await captureScreen(`reports-${period}`);
+    await getButton(page, t('reports.currentPeriod')).click();
   }
 
-  await dragOnChart(page, t('reports.chart.title'), { x: 20, y: 0 });
+  await getButton(page, t('reports.previousPeriod')).click();
+  await dragOnChart(page, t('reports.chart.title'), { x: 40, y: 0 });
   await captureScreen('reports-tooltip');
 });
 

@@ -44,7 +44,7 @@ export function NetHeadline({ currencyReport, previousPeriodName }: NetHeadlineP
   const { formatMoney } = useFormat();
   const { currency, net, comparison } = currencyReport;
   return (
-    <YStack accessible>
+    <YStack accessible role="group">
       <Text variant="caption" color="textSecondary">
         {t('common.net')}
       </Text>

@@ -37,7 +37,7 @@ export function ReportBody({ selection }: ReportBodyProps): ReactNode {
   };
   return (
     <>
-      <StaleReportHint fetchedAt={query.dataUpdatedAt} />
+      <StaleReportHint query={query} />
       {query.data.currencies.length > 0 ? (
         <ReportContent
           report={query.data}

@@ -1,4 +1,5 @@
 import { XStack } from '@tamagui/stacks';
+import type { UseQueryResult } from '@tanstack/react-query';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,20 +10,19 @@ import { useClinicTime } from '@/hooks/useClinicTime';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useEntityMutations } from '@/hooks/useMutationQueue';
 import { isUnsent } from '@/sync/mutation';
-import type { Instant } from '@/utils/clinicTime';
 
 export interface StaleReportHintProps {
-  fetchedAt: Instant;
+  query: UseQueryResult;
 }
 
-/** The server computes reports, so they lack unsent transactions and, offline, later ones. */
-export function StaleReportHint({ fetchedAt }: StaleReportHintProps): ReactNode {
+/** A report lacks unsent transactions and, if it cannot be refetched, all later ones. */
+export function StaleReportHint({ query }: StaleReportHintProps): ReactNode {
   const { t } = useTranslation();
   const { formatTimestamp } = useClinicTime();
-  const isOnline = useIsOnline();
+  const isOutdated = !useIsOnline() || query.isError;
   const unsentCount = useEntityMutations('transaction').filter(isUnsent).length;
   const sentences = [
-    !isOnline && t('reports.updatedAt', { time: formatTimestamp(fetchedAt) }),
+    isOutdated && t('reports.updatedAt', { time: formatTimestamp(query.dataUpdatedAt) }),
     unsentCount > 0 && t('reports.uncounted', { count: unsentCount }),
   ].filter(Boolean);
   return (

@@ -2,7 +2,7 @@ import { XStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Change, TransactionType } from '@/api/generated/api.schemas';
+import type { TransactionType } from '@/api/generated/api.schemas';
 import { FittedText } from '@/components/ui/FittedText';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -23,12 +23,7 @@ export function TypeTotal({ type, currencyReport, onOpenTransactions }: TypeTota
   const { t } = useTranslation();
   const { locale, formatMoney } = useFormat();
   const { currency, comparison } = currencyReport;
-
-  function formatChange(change: Change): string {
-    const options = { showPlusSign: true };
-    const difference = formatMoney(toMinorUnits(change.difference), currency, options);
-    return `${difference} · ${formatPercent(change.change_percent, locale, options)}`;
-  }
+  const change = comparison?.[type];
 
   return (
     <Touchable flex={1} minHeight="touchTarget" onPress={() => onOpenTransactions({ type })}>
@@ -41,10 +36,16 @@ export function TypeTotal({ type, currencyReport, onOpenTransactions }: TypeTota
       <FittedText variant="section">
         {formatMoney(toMinorUnits(currencyReport[type]), currency)}
       </FittedText>
-      {comparison && (
-        <Text variant="caption" color="textSecondary">
-          {formatChange(comparison[type])}
-        </Text>
+      {change && (
+        // Separate texts wrap as wholes. A single one could break after the sign of "−%20".
+        <XStack flexWrap="wrap" columnGap="xs">
+          <Text variant="caption" color="textSecondary">
+            {formatMoney(toMinorUnits(change.difference), currency, { showPlusSign: true })} ·
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {formatPercent(change.change_percent, locale, { showPlusSign: true })}
+          </Text>
+        </XStack>
       )}
     </Touchable>
   );

@@ -12,7 +12,7 @@ const SOLID_CURVES = ['expense', 'income'] as const;
 export interface ChartCurvesProps {
   layout: ChartLayout;
   curves: CurveAmounts;
-  /** The bucket under the finger. Without one, the end of each solid curve is marked. */
+  /** The bucket under the finger. Without one, a curve that ends early is marked at its end. */
   selectedIndex: number | null;
 }
 
@@ -22,6 +22,7 @@ export function ChartCurves({ layout, curves, selectedIndex }: ChartCurvesProps)
   const { plot, ticks, getX, getY, buildLinePath, buildAreaPath } = layout;
   const markedIndex = selectedIndex ?? curves.income.length - 1;
   const markedX = getX(markedIndex);
+  const hasMarkers = selectedIndex !== null || markedX < plot.right;
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
       {ticks.map(getY).map((y) => (
@@ -48,7 +49,7 @@ export function ChartCurves({ layout, curves, selectedIndex }: ChartCurvesProps)
             </Defs>
             <Path d={buildAreaPath(curves[name])} fill={`url(#${name}-fill)`} />
             <Path d={buildLinePath(curves[name])} stroke={color} strokeWidth={2.25} />
-            {markedAmount !== undefined && (
+            {hasMarkers && markedAmount !== undefined && (
               <Circle
                 cx={markedX}
                 cy={getY(markedAmount)}
