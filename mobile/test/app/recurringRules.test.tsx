@@ -84,7 +84,7 @@ it('pauses a rule by changing only active', async () => {
   getRules().add(buildRule({ id: 'rent' }));
   await renderApp('/recurring-rules/rent/edit');
 
-  await fireEvent(await screen.findByRole('switch', { name: 'Pause' }), 'valueChange', true);
+  await fireEvent(await screen.findByLabelText('Pause'), 'valueChange', true);
   await pressButton('Save');
 
   await waitFor(() =>

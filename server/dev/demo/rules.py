@@ -16,7 +16,7 @@ from vezne.transactions.models import Transaction
 
 # label, amount, currency, payment method, frequency, day of period
 RULES = (
-    ("Rent", "24000.00", Currency.TRY, PaymentMethod.TRANSFER, Frequency.MONTHLY, 25),
+    ("Rent", "18000.00", Currency.TRY, PaymentMethod.TRANSFER, Frequency.MONTHLY, 25),
     ("Salary, Elif", "1450.00", Currency.EUR, PaymentMethod.TRANSFER, Frequency.MONTHLY, 5),
     ("Salary, Can", "1300.00", Currency.EUR, PaymentMethod.TRANSFER, Frequency.MONTHLY, 5),
     ("Cleaning", "950.00", Currency.TRY, PaymentMethod.CASH, Frequency.WEEKLY, 6),
