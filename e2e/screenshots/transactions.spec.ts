@@ -97,6 +97,7 @@ test('detail', async ({ page, t, admin, assistant, openApp, captureScreen }) => 
 
   await admin.sendRequest('DELETE', `/transactions/${id}`);
   await getVisibleText(page, t('transactions.history.delete')).waitFor();
+  await getVisibleText(page, t('transactions.deleted.title')).scrollIntoViewIfNeeded();
   await captureScreen('transaction-deleted');
 });
 

@@ -98,6 +98,27 @@ test('filters and search narrow the list together', async ({ page, admin }) => {
   await expect(getButton(page, ANY_ROW)).toHaveText([/^Botox/]);
 });
 
+test('a custom date range covers whole clinic days', async ({ page, admin }) => {
+  await admin.createTransaction({ operation_label: 'Before', occurred_at: '2026-09-29T20:59:00Z' });
+  await admin.createTransaction({ operation_label: 'Inside', occurred_at: '2026-09-29T21:00:00Z' });
+  await admin.createTransaction({ operation_label: 'After', occurred_at: '2026-09-30T21:00:00Z' });
+  await signIn(page, admin);
+  await getButton(page, 'See all').click();
+  await getButton(page, 'Date').click();
+
+  for (const bound of ['From', 'To']) {
+    await getButton(page, `${bound}: Select`).click();
+    await page.getByRole('textbox', { name: bound, exact: true }).fill('2026-09-30');
+    await page
+      .getByRole('dialog', { name: bound, exact: true })
+      .getByRole('button', { name: 'Select' })
+      .click();
+  }
+  await getButton(page, 'Done').click();
+
+  await expect(getButton(page, ANY_ROW)).toHaveText([/^Inside/]);
+});
+
 test('search works offline over the rows that Today loaded', async ({ page, admin }) => {
   await admin.createTransaction({ operation_label: 'Saç ekimi' });
   await admin.createTransaction({ operation_label: 'Muayene' });

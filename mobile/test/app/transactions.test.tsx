@@ -22,7 +22,7 @@ function queryButton(name: string | RegExp) {
 
 async function findDayTotals() {
   const totals = await screen.findAllByLabelText(/^Net: /);
-  return totals.map((total) => total.props.children);
+  return totals.map((total) => total.props['aria-label']);
 }
 
 describe('the list', () => {
@@ -36,7 +36,7 @@ describe('the list', () => {
 
     await renderApp('/transactions');
 
-    expect(await findDayTotals()).toEqual(['−₺200 · +€1,000', '+₺70']);
+    expect(await findDayTotals()).toEqual(['Net: −₺200, +€1,000', 'Net: +₺70']);
   });
 
   it('totals only today for an assistant', async () => {
@@ -48,7 +48,7 @@ describe('the list', () => {
 
     await renderApp('/transactions');
 
-    expect(await findDayTotals()).toEqual(['+₺50']);
+    expect(await findDayTotals()).toEqual(['Net: +₺50']);
   });
 
   it('does not total a day that continues on the next page', async () => {
@@ -62,7 +62,7 @@ describe('the list', () => {
 
     await renderApp('/transactions');
 
-    expect(await findDayTotals()).toEqual(['+₺50']);
+    expect(await findDayTotals()).toEqual(['Net: +₺50']);
   });
 
   it("sends the route's filters to the server", async () => {

@@ -1,3 +1,4 @@
+import { XStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -56,16 +57,22 @@ function DayNetTotals({ transactions }: { transactions: Transaction[] }): ReactN
   const totals = sumByCurrency(excludeDeleting(transactions)).map(({ net, currency }) =>
     formatMoney(net, currency, { showPlusSign: true }),
   );
+  // One Text per total: in a shared one, a line can break between a sign and its amount.
   return (
-    <Text
-      isTabular
-      variant="caption"
-      weight="medium"
-      color="textSecondary"
+    <XStack
+      accessible
+      role="group"
       aria-label={`${t('common.net')}: ${totals.join(', ')}`}
+      flexShrink={1}
+      flexWrap="wrap"
+      columnGap={10}
     >
-      {totals.join(' · ')}
-    </Text>
+      {totals.map((total) => (
+        <Text key={total} isTabular variant="caption" weight="medium" color="textSecondary">
+          {total}
+        </Text>
+      ))}
+    </XStack>
   );
 }
 
