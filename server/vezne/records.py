@@ -1,10 +1,11 @@
 """Reads and inserts by id. Row policies restrict both to the caller's clinic."""
 
-from typing import TypeVar
+from functools import cache
+from typing import Any, TypeVar
 from uuid import UUID
 
 from asyncpg import UniqueViolationError
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,12 +15,18 @@ from vezne.errors import ConflictError, NotFoundError
 RecordT = TypeVar("RecordT", bound=ClinicRecord)
 
 
+@cache
+def select_by_id(model: type[ClinicRecord]) -> Select[Any]:
+    return select(model).where(model.id == bindparam("record_id"))
+
+
 async def find_record(
     db_session: AsyncSession, model: type[RecordT], record_id: UUID | None
 ) -> RecordT | None:
     if record_id is None:
         return None
-    return await db_session.scalar(select(model).where(model.id == record_id))
+    record: RecordT | None = await db_session.scalar(select_by_id(model), {"record_id": record_id})
+    return record
 
 
 async def get_record(db_session: AsyncSession, model: type[RecordT], record_id: UUID) -> RecordT:

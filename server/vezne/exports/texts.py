@@ -35,7 +35,7 @@ TEXTS = {
     "column.net": ("Net", "Net"),
     "column.note": ("Note", "Not"),
     "column.occurred_at": ("Date", "Tarih"),
-    "column.operation_label": ("Operation", "İşlem"),
+    "column.operation_label": ("Operation", "İşlem adı"),
     "column.paid_amount": ("Paid", "Ödenen"),
     "column.patient_name": ("Patient", "Hasta"),
     "column.payment_method": ("Payment method", "Ödeme yöntemi"),

@@ -116,7 +116,9 @@ async def get_report(db_session: AsyncSession, actor: Member, params: ReportPara
 
     buckets = build_buckets(clinic, period, start_date)
     previous_buckets = build_buckets(clinic, period, add_periods(period, start_date, -1))
-    sums = await fetch_sums(db_session, buckets, previous_buckets if actor.is_admin else None)
+    sums = await fetch_sums(
+        db_session, period, buckets, previous_buckets if actor.is_admin else None
+    )
     return Report(
         period=period,
         start_date=buckets.start_date,

@@ -57,7 +57,11 @@ async def create_transaction(
     await insert_record(db_session, transaction)
     await record_transaction_activity(db_session, actor, Action.CREATE, transaction)
     await notify_new_transaction(db_session, actor, transaction)
-    await db_session.refresh(transaction)
+    if transaction.patient_id is None:
+        # Spares the most frequent write a query for two values that are known.
+        transaction.patient_name, transaction.photo_count = None, 0
+    else:
+        await db_session.refresh(transaction)
     return transaction
 
 

@@ -103,6 +103,43 @@ def upgrade() -> None:
     )
     op.create_index(op.f("members_email_index"), "members", ["email"], unique=False)
     op.create_table(
+        "monthly_totals",
+        sa.Column("clinic_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("currency", sa.Enum("TRY", "EUR", "USD", "GBP", name="currency"), nullable=False),
+        sa.Column("type", sa.Enum("income", "expense", name="transactiontype"), nullable=False),
+        sa.Column(
+            "payment_method",
+            sa.Enum("cash", "card", "transfer", name="paymentmethod"),
+            nullable=False,
+        ),
+        sa.Column("operation_key", sa.Text(), nullable=False),
+        sa.Column("operation_label", sa.Text(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("admin_only", sa.Boolean(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("transaction_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["clinic_id"],
+            ["clinics.id"],
+            name=op.f("monthly_totals_clinic_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.UniqueConstraint(
+            "clinic_id",
+            "local_date",
+            "currency",
+            "type",
+            "payment_method",
+            "operation_key",
+            "operation_label",
+            "created_by",
+            "admin_only",
+            name="monthly_totals_key",
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+    op.create_table(
         "recurring_rules",
         sa.Column("clinic_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -64,11 +64,10 @@ def upgrade() -> None:
         protect_clinic_table(table)
     protect_clinic_table("recurring_rules", visibility=IS_ADMIN)
     protect_clinic_table("rule_occurrences", visibility=IS_ADMIN)
-    protect_clinic_table(
-        "transactions",
-        visibility=f"NOT admin_only OR {IS_ADMIN}",
-        privileges="SELECT, INSERT, UPDATE",
-    )
+    for table in ("transactions", "monthly_totals"):
+        protect_clinic_table(
+            table, visibility=f"NOT admin_only OR {IS_ADMIN}", privileges="SELECT, INSERT, UPDATE"
+        )
     protect_clinic_table(
         "photos", visibility=build_transaction_visibility("owner_type = 'transaction'", "owner_id")
     )
