@@ -1,6 +1,7 @@
 import { queryClient, type QueryRoot } from '@/api/queryClient';
 
-const COALESCING_DELAY_MS = 250;
+// A write's response and its live event arrive within this time, and then share one refetch.
+const COALESCING_DELAY_MS = 150;
 
 /** The queries that a write to each entity can change. */
 const AFFECTED_ROOTS = {
@@ -38,14 +39,13 @@ export async function invalidateRoot(root: QueryRoot): Promise<void> {
     return;
   }
   refetchingRoots.add(root);
-  while (staleRoots.delete(root)) {
+  while (staleRoots.has(root)) {
+    await new Promise((resolve) => setTimeout(resolve, COALESCING_DELAY_MS));
+    staleRoots.delete(root);
     // A running request may have started before the change, so it is awaited and then repeated.
     const running = { queryKey: [root], fetchStatus: 'fetching' } as const;
     await queryClient.refetchQueries(running, { cancelRefetch: false });
     await queryClient.invalidateQueries({ queryKey: [root] });
-    if (staleRoots.has(root)) {
-      await new Promise((resolve) => setTimeout(resolve, COALESCING_DELAY_MS));
-    }
   }
   refetchingRoots.delete(root);
 }
