@@ -159,6 +159,33 @@ describe("the server's reminder", () => {
     expect(listShownTitles()).toEqual(['Consultation reminder']);
   });
 
+  it.each([
+    ['moved', () => enqueueUpdate('appointment', appointment, buildTimes('15:00', '16:00'))],
+    ['cancelled', () => enqueueUpdate('appointment', appointment, { status: 'cancelled' })],
+    ['deleted', () => enqueueDelete('appointment', appointment)],
+  ])('is not shown for an appointment that was %s offline', async (_name, enqueueChange) => {
+    await signIn();
+    onlineManager.setOnline(false);
+    await enqueueChange();
+    await flushPendingWork();
+    jest.setSystemTime(parseTime('09:20'));
+
+    await emitServerReminder();
+
+    expect(listShownTitles()).toEqual([]);
+  });
+
+  it('is shown after an offline edit of only the note', async () => {
+    jest.setSystemTime(parseTime('09:20'));
+    await signIn();
+    onlineManager.setOnline(false);
+    await enqueueUpdate('appointment', appointment, { note: 'Bring the scans' });
+
+    await emitServerReminder();
+
+    expect(listShownTitles()).toEqual(['Consultation reminder']);
+  });
+
   it('is not shown once the appointment has ended', async () => {
     jest.setSystemTime(parseTime('11:00'));
     await signIn();
