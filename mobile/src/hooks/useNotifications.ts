@@ -1,21 +1,43 @@
-import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useMutation,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { updateNotificationPreferences } from '@/api/generated/api';
-import type { NotificationPreferencesRead } from '@/api/generated/api.schemas';
+import type { NotificationPreferencesRead, NotificationRead } from '@/api/generated/api.schemas';
+import type { Page } from '@/api/pagination';
 import { queryClient } from '@/api/queryClient';
 import type { NotificationTarget, NotificationType } from '@/services/notifier';
 import { getServices } from '@/services/registry';
-import { hasUnreadQuery, preferencesQuery } from '@/sync/notifications/queries';
-import { markNotificationRead } from '@/sync/notifications/readMarks';
+import {
+  hasUnreadQuery,
+  notificationListQuery,
+  preferencesQuery,
+} from '@/sync/notifications/queries';
+import { markListedNotificationsRead, markNotificationRead } from '@/sync/notifications/readMarks';
 
 import { showErrorToast } from './useOnlineWrite';
+import { useTruncationOnUnmount } from './usePagedListCache';
 
 const TAB_PATHS = ['/reports', '/calendar'];
 
 export function useHasUnreadNotifications(): boolean {
   return useQuery(hasUnreadQuery).data ?? false;
+}
+
+/** Marks the listed notifications as read on unmount, so that they stay marked during the visit. */
+export function useNotificationList(): UseInfiniteQueryResult<
+  InfiniteData<Page<NotificationRead>>
+> {
+  useEffect(() => markListedNotificationsRead, []);
+  useTruncationOnUnmount(notificationListQuery.queryKey);
+  return useInfiniteQuery(notificationListQuery);
 }
 
 export function openNotification({ href, notificationId }: NotificationTarget): void {

@@ -1,21 +1,18 @@
 import { YStack } from '@tamagui/stacks';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Settings from 'lucide-react-native/icons/settings';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DayGroupedList } from '@/components/common/DayGroupedList';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { notificationListQuery } from '@/sync/notifications/queries';
-import { markListedNotificationsRead } from '@/sync/notifications/readMarks';
-
-import { DayGroupedList } from '@/components/common/DayGroupedList';
+import { useNotificationList } from '@/hooks/useNotifications';
 
 function openPreferences(): void {
   router.navigate('/notification-preferences');
@@ -23,11 +20,7 @@ function openPreferences(): void {
 
 export default function NotificationsScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useInfiniteQuery(notificationListQuery);
-
-  // On leaving, not on opening, so that new notifications stay marked during the visit.
-  useEffect(() => markListedNotificationsRead, []);
-
+  const query = useNotificationList();
   return (
     <Screen>
       <StackHeader
