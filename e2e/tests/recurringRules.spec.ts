@@ -1,22 +1,14 @@
-import type { Page } from '@playwright/test';
-
-import type { ApiClient } from '../support/apiClient';
-import { getButton, getVisibleText, pressDigits, signIn } from '../support/app';
+import { getButton, getVisibleText, pressDigits } from '../support/app';
 import { expect, test } from '../support/fixtures';
+import { signInAndOpenMoreRow } from '../support/more';
 import { pickFieldValue } from '../support/pickers';
 import { createRule } from '../support/reports';
-
-async function openRules(page: Page, admin: ApiClient) {
-  await signIn(page, admin);
-  await page.getByRole('tab', { name: 'More' }).click();
-  await getButton(page, /^Recurring rules/).click();
-}
 
 test('a monthly rule on day 31 generates a transaction on the last day of February', async ({
   page,
   admin,
 }) => {
-  await openRules(page, admin);
+  await signInAndOpenMoreRow(page, admin, 'Recurring rules');
   await getButton(page, 'Add rule').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Rent');
   await getButton(page, /^Amount/).click();
@@ -36,7 +28,7 @@ test('a monthly rule on day 31 generates a transaction on the last day of Februa
 
 test('a paused rule loses its next date', async ({ page, admin }) => {
   await createRule(admin);
-  await openRules(page, admin);
+  await signInAndOpenMoreRow(page, admin, 'Recurring rules');
   await getButton(page, /^Rent.*Next: 1 /).click();
 
   await page.getByRole('switch', { name: 'Pause' }).click();

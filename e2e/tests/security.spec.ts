@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import type { Page } from '@playwright/test';
 
 import type { ApiClient } from '../support/apiClient';
@@ -5,13 +7,9 @@ import { enterMailedCode, getButton, getVisibleText, signIn } from '../support/a
 import { expireTrial, runSql } from '../support/database';
 import { API_URL, APP_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { openMoreRow, signInAndOpenMoreRow } from '../support/more';
 import { uploadPhoto } from '../support/photos';
 import { addVirtualAuthenticator, enableAppLock } from '../support/security';
-
-async function openSecurityScreen(page: Page) {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await getButton(page, 'Security').click();
-}
 
 /** react-native-web derives AppState from document.visibilityState. */
 async function setVisibilityState(page: Page, state: DocumentVisibilityState) {
@@ -33,8 +31,7 @@ test('an enrolled passkey signs its member in after a sign-out', async ({ page, 
   await signIn(page, admin);
   await getButton(page, 'Add a passkey').click();
   await getVisibleText(page, 'Passkey added').waitFor();
-  await page.getByRole('tab', { name: 'More' }).click();
-  await getButton(page, 'Sign out').click();
+  await openMoreRow(page, 'Sign out');
 
   await getButton(page, 'Use a passkey').click();
 
@@ -47,8 +44,7 @@ test('a revoked device returns to sign-in without being touched', async ({
   admin,
 }) => {
   await signIn(secondPage, admin);
-  await signIn(page, admin);
-  await openSecurityScreen(page);
+  await signInAndOpenMoreRow(page, admin, 'Security');
 
   await getButton(page, 'Sign out Browser preview').click();
   await getButton(page, 'Sign out device').click();
@@ -74,8 +70,7 @@ test('an administrator signs a member out everywhere', async ({
 });
 
 test('the app lock covers an open sheet', async ({ page, admin }) => {
-  await signIn(page, admin);
-  await openSecurityScreen(page);
+  await signInAndOpenMoreRow(page, admin, 'Security');
   await enableAppLock(page);
   await getButton(page, /^Lock after leaving/).click();
   await page.getByRole('radio', { name: 'Immediately' }).click();
@@ -97,8 +92,7 @@ test('the records of a deleted account show "Former member"', async ({
 }) => {
   await assistant.createTransaction();
   await signIn(secondPage, admin);
-  await signIn(page, assistant);
-  await openSecurityScreen(page);
+  await signInAndOpenMoreRow(page, assistant, 'Security');
   await getButton(page, 'Delete my account').click();
 
   await confirmDeletion(page, assistant, 'Delete account permanently');
@@ -107,11 +101,25 @@ test('the records of a deleted account show "Former member"', async ({
   await expect(getButton(secondPage, /Former member \+₺1,500/)).toBeVisible();
 });
 
+test('a read-only clinic downloads as a ZIP of its records and photos', async ({ page, admin }) => {
+  const patient = await admin.createRecord('/patients', { full_name: 'Jonas Weber' });
+  const photo = await uploadPhoto(admin, 'patient', patient);
+  await expireTrial(admin.me.clinic.id);
+  await signInAndOpenMoreRow(page, admin, 'Security');
+  const downloadStarted = page.waitForEvent('download');
+
+  await getButton(page, /^Export clinic data/).click();
+
+  // A ZIP's entry names are not compressed.
+  const archive = await readFile(await (await downloadStarted).path(), 'latin1');
+  expect(archive).toContain('data/patients.json');
+  expect(archive).toContain(`photos/patient/${patient.id}/${photo.id}.jpg`);
+});
+
 test('a read-only clinic can be deleted', async ({ page, admin }) => {
   const clinicId = admin.me.clinic.id;
   await expireTrial(clinicId);
-  await signIn(page, admin);
-  await openSecurityScreen(page);
+  await signInAndOpenMoreRow(page, admin, 'Security');
   await getButton(page, 'Delete the clinic').click();
 
   await confirmDeletion(page, admin, 'Delete clinic permanently');
