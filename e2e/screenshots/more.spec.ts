@@ -53,3 +53,14 @@ test('clinic settings', async ({ page, t, admin, openApp, captureScreen }) => {
   await getButton(page, new RegExp(`^${t('common.readOnly.title')}`)).waitFor();
   await captureScreen('clinic-read-only');
 });
+
+test('a conflict in the clinic settings', async ({ page, t, admin, openApp, captureScreen }) => {
+  await openApp(admin);
+  await openMoreRow(page, t('more.clinic.title'));
+  await page.getByRole('textbox').fill('Marmara Estetik ve Saç Ekim Merkezi');
+  await page.getByRole('radio', { name: '€ EUR' }).click();
+  await admin.sendRequest('PATCH', '/clinic', { name: 'Marmara', enabled_currencies: ['TRY'] });
+  await getButton(page, t('common.save')).click();
+  await getVisibleText(page, t('sync.conflict.title')).waitFor();
+  await captureScreen('clinic-conflict');
+});

@@ -1,6 +1,7 @@
 import type { ApiClient } from '../support/apiClient';
 import { getButton, getVisibleText } from '../support/app';
 import { expireTrial } from '../support/database';
+import { openMoreRow } from '../support/more';
 import { goOffline } from '../support/network';
 import { pickFieldValue } from '../support/pickers';
 import { createRule, getMonthStart } from '../support/reports';
@@ -10,8 +11,7 @@ const test = base.extend<{ openRules: (admin?: ApiClient) => Promise<void> }>({
   openRules: async ({ page, t, openApp }, provide) => {
     await provide(async (admin) => {
       await openApp(admin);
-      await page.getByRole('tab', { name: t('common.tabs.more') }).click();
-      await page.getByRole('button', { name: t('recurringRules.title') }).click();
+      await openMoreRow(page, t('recurringRules.title'));
     });
   },
 });

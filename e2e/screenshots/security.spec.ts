@@ -58,7 +58,7 @@ test('loading, failed and offline', async ({ page, t, assistant, openApp, captur
 
   await page.route(LIST_URL_PATTERN, (route) => route.fulfill({ status: 400 }));
   await page.reload();
-  await getButton(page, t('common.tryAgain')).nth(1).waitFor();
+  await getVisibleText(page, t('errors.loadFailed')).nth(1).waitFor();
   await captureScreen('security-error');
 
   await page.unroute(LIST_URL_PATTERN);
@@ -91,7 +91,7 @@ test('lock screen and deletion with an unsent entry', async ({
   await getButton(page, t('security.lock.unlock')).waitFor();
   await captureScreen('security-lock');
 
-  await getButton(page, t('security.lock.signOut')).click();
+  await getButton(page, t('more.signOut.action')).click();
   await captureScreen('security-lock-sign-out');
 });
 

@@ -46,10 +46,10 @@ test('a conflict, then offline', async ({ page, t, admin, openApp, captureScreen
   await page.getByRole('textbox').fill('Rinoplasti');
   await admin.sendRequest('PATCH', `/shortcuts/${id}`, { label });
   await getButton(page, t('common.save')).click();
-  await getVisibleText(page, t('more.conflict.title')).waitFor();
+  await page.getByRole('radio', { name: t('sync.conflict.theirs') }).click();
   await captureScreen('shortcut-conflict');
 
-  await getButton(page, t('more.conflict.stored.keep')).click();
+  await getButton(page, t('sync.conflict.submit')).click();
   await getButton(page, /^Rinoplasti ve/).waitFor();
   await goOffline(page);
   await getVisibleText(page, t('common.needsConnection')).waitFor();

@@ -77,7 +77,8 @@ test("a conflict shows the teammate's amount and can keep the user's", async ({ 
   await getButton(page, 'Save').click();
   await getVisibleText(page, '+€50').waitFor();
 
-  await getButton(page, 'Keep mine').click();
+  await page.getByRole('radio', { name: 'Yours +₺1,750' }).click();
+  await getButton(page, 'Keep selected').click();
 
   await expect(getButton(page, 'Consultation +₺1,750 · Cash')).toBeVisible();
 });

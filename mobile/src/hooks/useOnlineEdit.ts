@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { getErrorResponse } from '@/api/errors';
 import { buildPatch, listPatchFields, type Patch } from '@/utils/patches';
 
-export type ConflictVersion = 'stored' | 'local';
-
 export interface OnlineConflict<Fields> {
   isOpen: boolean;
   fieldNames: string[];
-  versions: Record<ConflictVersion, Fields>;
-  /** Null returns to the form without saving. */
-  resolve: (version: ConflictVersion | null) => void;
+  ownFields: Fields;
+  /** The record as the server has stored it. */
+  currentFields: Fields;
+  /** Saves the edit without discardedNames. Null returns to the form without saving. */
+  resolve: (discardedNames: string[] | null) => void;
 }
 
 export interface OnlineEditOptions<Fields> {
@@ -36,21 +36,25 @@ export function useOnlineEdit<Fields extends object>({
 }: OnlineEditOptions<Fields>): OnlineEdit<Fields> {
   const [conflict, setConflict] = useState<OnlineConflict<Fields> | null>(null);
 
-  async function requestVersion(
-    details: Pick<OnlineConflict<Fields>, 'fieldNames' | 'versions'>,
-  ): Promise<ConflictVersion | null> {
-    const version = await new Promise<ConflictVersion | null>((resolve) =>
+  async function requestResolution(
+    details: Omit<OnlineConflict<Fields>, 'isOpen' | 'resolve'>,
+  ): Promise<string[] | null> {
+    const discardedNames = await new Promise<string[] | null>((resolve) =>
       setConflict({ ...details, resolve, isOpen: true }),
     );
     // The details stay, so that the sheet has content while it closes.
     setConflict((current) => current && { ...current, isOpen: false });
-    return version;
+    return discardedNames;
   }
 
-  async function sendFields(expected: Fields, local: Fields, names: string[]): Promise<boolean> {
+  async function sendFields(
+    expectedFields: Fields,
+    ownFields: Fields,
+    names: string[],
+  ): Promise<boolean> {
     try {
       if (names.length > 0) {
-        await sendPatch(buildPatch(expected, local, names));
+        await sendPatch(buildPatch(expectedFields, ownFields, names));
       }
       return true;
     } catch (error) {
@@ -58,14 +62,14 @@ export function useOnlineEdit<Fields extends object>({
       if (response?.code !== 'edit_conflict') {
         throw error;
       }
-      const stored = response.current_record as Fields;
+      const currentFields = response.current_record as Fields;
       const fieldNames = response.conflicting_fields ?? [];
-      const version = await requestVersion({ fieldNames, versions: { stored, local } });
-      if (version === null) {
+      const discardedNames = await requestResolution({ fieldNames, ownFields, currentFields });
+      if (discardedNames === null) {
         return false;
       }
-      const otherNames = names.filter((name) => !fieldNames.includes(name));
-      return sendFields(stored, local, version === 'local' ? names : otherNames);
+      const keptNames = names.filter((name) => !discardedNames.includes(name));
+      return sendFields(currentFields, ownFields, keptNames);
     }
   }
 

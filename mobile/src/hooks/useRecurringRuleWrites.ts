@@ -6,39 +6,27 @@ import type {
   RecurringRulePatch,
   RecurringRuleRead,
 } from '@/api/generated/api.schemas';
-import { updateCachedList } from '@/sync/cachedLists';
+import { cacheStoredRow, removeCachedRow } from '@/sync/cachedLists';
 
 import { useOnlineWrite } from './useOnlineWrite';
 
-export type RuleFields = Omit<RecurringRuleRead, 'id' | 'last_generated' | 'next_date'>;
-
-async function cacheRule(rule: RecurringRuleRead): Promise<void> {
-  // The response to a replayed write is empty. The refetch then brings the rule.
-  if (rule) {
-    await updateCachedList<RecurringRuleRead>('recurringRules', (rules) => [
-      ...rules.filter(({ id }) => id !== rule.id),
-      rule,
-    ]);
-  }
-}
+export type EditableRuleFields = Omit<RecurringRuleRead, 'id' | 'last_generated' | 'next_date'>;
 
 export function useCreateRule(): UseMutationResult<void, Error, RecurringRuleCreate> {
   return useOnlineWrite('recurring_rule', async (rule: RecurringRuleCreate, options) =>
-    cacheRule(await createRecurringRule(rule, options)),
+    cacheStoredRow('recurringRules', await createRecurringRule(rule, options)),
   );
 }
 
 export function useUpdateRule(ruleId: string): UseMutationResult<void, Error, RecurringRulePatch> {
   return useOnlineWrite('recurring_rule', async (patch: RecurringRulePatch, options) =>
-    cacheRule(await updateRecurringRule(ruleId, patch, options)),
+    cacheStoredRow('recurringRules', await updateRecurringRule(ruleId, patch, options)),
   );
 }
 
 export function useDeleteRule(): UseMutationResult<void, Error, string> {
   return useOnlineWrite('recurring_rule', async (ruleId: string, options) => {
     await deleteRecurringRule(ruleId, options);
-    await updateCachedList<RecurringRuleRead>('recurringRules', (rules) =>
-      rules.filter(({ id }) => id !== ruleId),
-    );
+    await removeCachedRow('recurringRules', ruleId);
   });
 }

@@ -11,7 +11,7 @@ import {
 } from '@/api/generated/api';
 import type { ShortcutPatch, ShortcutRead } from '@/api/generated/api.schemas';
 import { showToast } from '@/stores/toast';
-import { updateCachedList } from '@/sync/cachedLists';
+import { cacheStoredRow, removeCachedRow, updateCachedList } from '@/sync/cachedLists';
 import { sortByIds } from '@/utils/ordering';
 
 import { useOnlineWrite } from './useOnlineWrite';
@@ -20,31 +20,21 @@ export type EditableShortcutFields = Omit<ShortcutRead, 'id' | 'sort'>;
 type NewShortcut = Omit<ShortcutRead, 'sort'>;
 
 export function useCreateShortcut(): UseMutationResult<void, Error, NewShortcut> {
-  return useOnlineWrite('shortcut', async (shortcut: NewShortcut, options) => {
-    await createShortcut(shortcut, options);
-    await updateCachedList<ShortcutRead>('shortcuts', (rows) => [
-      // The live event's refetch may already have added it.
-      ...rows.filter(({ id }) => id !== shortcut.id),
-      { ...shortcut, sort: rows.length },
-    ]);
-  });
+  return useOnlineWrite('shortcut', async (shortcut: NewShortcut, options) =>
+    cacheStoredRow('shortcuts', await createShortcut(shortcut, options)),
+  );
 }
 
 export function useUpdateShortcut(id: string): UseMutationResult<void, Error, ShortcutPatch> {
-  return useOnlineWrite('shortcut', async (patch: ShortcutPatch, options) => {
-    const updated = await updateShortcut(id, patch, options);
-    await updateCachedList<ShortcutRead>('shortcuts', (rows) =>
-      rows.map((row) => (row.id === updated.id ? updated : row)),
-    );
-  });
+  return useOnlineWrite('shortcut', async (patch: ShortcutPatch, options) =>
+    cacheStoredRow('shortcuts', await updateShortcut(id, patch, options)),
+  );
 }
 
 export function useDeleteShortcut(): UseMutationResult<void, Error, string> {
   return useOnlineWrite('shortcut', async (id: string, options) => {
     await deleteShortcut(id, options);
-    await updateCachedList<ShortcutRead>('shortcuts', (rows) =>
-      rows.filter((row) => row.id !== id),
-    );
+    await removeCachedRow('shortcuts', id);
   });
 }
 

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { MemberRead } from '@/api/generated/api.schemas';
 
@@ -59,6 +60,33 @@ describe('the menu', () => {
 
     expect(await screen.findByText('1 entry hasn’t been sent')).toBeOnTheScreen();
   });
+
+  it('asks before signing out offline', async () => {
+    await renderApp('/more');
+    await act(() => onlineManager.setOnline(false));
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/^You’ll need a connection/)).toBeOnTheScreen();
+  });
+});
+
+it.each([
+  '/shortcuts',
+  '/shortcuts/new',
+  '/shortcuts/consultation/edit',
+  '/recurring-rules',
+  '/recurring-rules/new',
+  '/recurring-rules/rent/edit',
+  '/staff/new',
+  `/staff/${MEMBER_ID}`,
+  '/security/delete-clinic',
+])('opens Today for an assistant who follows a link to %s', async (path) => {
+  server.me.member.role = 'assistant';
+
+  await renderApp(path);
+
+  expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
 });
 
 describe('an invitation', () => {
@@ -164,7 +192,7 @@ describe('clinic settings', () => {
 
     await renderApp('/clinic/edit');
 
-    expect(await screen.findByText('TRY, EUR, USD, GBP')).toBeOnTheScreen();
+    expect(await screen.findByText('TRY (default), EUR, USD, GBP')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
   });
 });

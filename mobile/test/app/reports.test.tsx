@@ -40,7 +40,7 @@ it('shows the cash in the drawer for the chosen currency', async () => {
 
   await userEvent.press(await screen.findByRole('radio', { name: /EUR net/ }));
 
-  expect(screen.getByText('€1,200 should be in the drawer')).toBeOnTheScreen();
+  expect(screen.getByText('The drawer should be up by €1,200')).toBeOnTheScreen();
 });
 
 it('cannot step into the future', async () => {

@@ -59,7 +59,7 @@ describe('passkeys', () => {
 
   it('does not repeat a dismissed offer after the next sign-in', async () => {
     await renderApp('/');
-    await pressButton('Dismiss');
+    await pressButton('Not now');
 
     await act(signOut);
     await act(startTestSession);

@@ -4,25 +4,32 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { RowGroup } from '@/components/ui/Card';
-import { DetailRow } from '@/components/ui/DetailRow';
 import { StackHeader } from '@/components/ui/Header';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { Row } from '@/components/ui/Row';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { useMe } from '@/hooks/useMe';
 
-import { useClinicDescription } from './useClinicDescription';
+import { useClinicDescriptors } from './useClinicDescriptors';
 
 /** The clinic's settings as an assistant reads them. */
 export function ClinicDetails(): ReactNode {
   const { t } = useTranslation();
   const { clinic } = useMe();
-  const describeFields = useClinicDescription();
+  const descriptors = useClinicDescriptors();
   return (
     <Screen>
-      <StackHeader title={t('more.clinic.title')} />
+      <StackHeader isForm title={t('more.clinic.title')} />
       <ScreenScrollView>
         <RowGroup>
-          {describeFields(clinic).map(({ name, ...description }) => (
-            <DetailRow key={name} {...description} />
+          {descriptors.map(({ icon, label, formatValue }) => (
+            <Row
+              key={label}
+              title={label}
+              subtitle={formatValue(clinic)}
+              subtitleLineCount={0}
+              leading={<IconCircle icon={icon} tone="blue" />}
+            />
           ))}
         </RowGroup>
         <Banner icon={Lock} tone="slate" title={t('more.clinic.adminOnly')} />

@@ -5,11 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_LENGTHS } from '@/api/generated/limits';
 import { AdminFormScreen } from '@/components/common/AdminFormScreen';
-import { FormExitGuard } from '@/components/common/FormExitGuard';
 import { OnlineConflictSheet } from '@/components/common/OnlineConflictSheet';
 import { FormTextField } from '@/components/ui/TextField';
 import { type EditableClinicFields, useUpdateClinic } from '@/hooks/useClinic';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useMe } from '@/hooks/useMe';
 import { useOnlineEdit } from '@/hooks/useOnlineEdit';
 import { buildTextRules } from '@/i18n/validationRules';
@@ -17,7 +15,7 @@ import { showToast } from '@/stores/toast';
 
 import { ClinicCurrencyFields } from './ClinicCurrencyFields';
 import { TimeZoneField } from './TimeZoneField';
-import { useClinicDescription } from './useClinicDescription';
+import { CURRENCY_FIELD_GROUP, useClinicDescriptors } from './useClinicDescriptors';
 
 export function ClinicForm(): ReactNode {
   const { t } = useTranslation();
@@ -26,27 +24,23 @@ export function ClinicForm(): ReactNode {
   const form = useForm<EditableClinicFields>({ defaultValues: initialFields });
   const { control } = form;
   const { field: timeZone } = useController({ control, name: 'time_zone' });
-  const describeFields = useClinicDescription();
+  const descriptors = useClinicDescriptors();
   const { saveFields, conflict } = useOnlineEdit({
     initialFields,
-    fieldGroup: ['default_currency', 'enabled_currencies'],
+    fieldGroup: CURRENCY_FIELD_GROUP,
     sendPatch: useUpdateClinic().mutateAsync,
   });
-  const { submitForm, isSaving, isSaved } = useFormSubmit(form, async (fields) => {
+
+  async function saveSettings(fields: EditableClinicFields): Promise<boolean> {
     const isStored = await saveFields({ ...fields, name: fields.name.trim() });
     if (isStored) {
       showToast({ message: t('more.clinic.saved') });
     }
     return isStored;
-  });
+  }
 
   return (
-    <AdminFormScreen
-      title={t('more.clinic.title')}
-      submitLabel={t('common.save')}
-      isSaving={isSaving}
-      onSubmit={submitForm}
-    >
+    <AdminFormScreen form={form} title={t('more.clinic.title')} onSave={saveSettings}>
       <FormTextField
         control={control}
         name="name"
@@ -61,8 +55,7 @@ export function ClinicForm(): ReactNode {
       />
       <TimeZoneField value={timeZone.value} onChange={timeZone.onChange} />
       <ClinicCurrencyFields control={control} />
-      <OnlineConflictSheet conflict={conflict} describeFields={describeFields} />
-      <FormExitGuard control={control} isSaved={isSaved} />
+      <OnlineConflictSheet conflict={conflict} descriptors={descriptors} />
     </AdminFormScreen>
   );
 }

@@ -1,75 +1,98 @@
-import { XStack, YStack } from '@tamagui/stacks';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { OnlineConflict } from '@/hooks/useOnlineEdit';
+import type { ConflictChoice } from '@/sync/conflicts';
 
-const VERSIONS = ['stored', 'local'] as const;
+import { ConflictOptions } from './ConflictOptions';
 
-export interface FieldDescription {
-  name: string;
+export interface FieldDescriptor<Fields> {
+  /** One field, or all fields of the edit's fieldGroup. */
+  fieldNames: readonly (keyof Fields & string)[];
   label: string;
-  value: string;
+  formatValue: (fields: Fields) => string;
 }
 
-export interface OnlineConflictSheetProps<Fields> {
+interface ConflictFormProps<Fields> {
+  conflict: OnlineConflict<Fields>;
+  /** Covers every field that can conflict. Only the conflicting ones are shown. */
+  descriptors: FieldDescriptor<Fields>[];
+}
+
+function ConflictForm<Fields>({ conflict, descriptors }: ConflictFormProps<Fields>): ReactNode {
+  const { t } = useTranslation();
+  const [choicesByLabel, setChoicesByLabel] = useState<Record<string, ConflictChoice>>({});
+  const conflictingDescriptors = descriptors.filter(({ fieldNames }) =>
+    fieldNames.some((name) => conflict.fieldNames.includes(name)),
+  );
+
+  function submitChoices(): void {
+    const discarded = conflictingDescriptors.filter(
+      ({ label }) => choicesByLabel[label] === 'theirs',
+    );
+    conflict.resolve(discarded.flatMap(({ fieldNames }) => fieldNames));
+  }
+
+  return (
+    <>
+      <Text color="textSecondary">{t('more.conflictMessage')}</Text>
+      {conflictingDescriptors.map(({ label, formatValue }) => (
+        <ConflictOptions
+          key={label}
+          label={label}
+          ownValue={formatValue(conflict.ownFields)}
+          currentValue={formatValue(conflict.currentFields)}
+          choice={choicesByLabel[label]}
+          onChange={(choice) => setChoicesByLabel({ ...choicesByLabel, [label]: choice })}
+        />
+      ))}
+      <Button
+        label={t('sync.conflict.submit')}
+        disabled={conflictingDescriptors.some(({ label }) => !choicesByLabel[label])}
+        onPress={submitChoices}
+      />
+      <Button
+        label={t('common.discard.cancel')}
+        variant="secondary"
+        onPress={() => conflict.resolve(null)}
+      />
+    </>
+  );
+}
+
+export interface OnlineConflictSheetProps<Fields> extends Pick<
+  ConflictFormProps<Fields>,
+  'descriptors'
+> {
   conflict: OnlineConflict<Fields> | null;
-  /** Describes every editable field. Only the conflicting ones are shown. */
-  describeFields: (fields: Fields) => FieldDescription[];
 }
 
-/** Shows both versions of a useOnlineEdit conflict, and lets the user keep one. */
+/** Asks which value to keep for each field of a useOnlineEdit conflict. */
 export function OnlineConflictSheet<Fields>({
   conflict,
-  describeFields,
+  descriptors,
 }: OnlineConflictSheetProps<Fields>): ReactNode {
   const { t } = useTranslation();
   return (
     <Sheet
       isOpen={conflict?.isOpen ?? false}
       onClose={() => conflict?.resolve(null)}
-      title={t('more.conflict.title')}
+      title={t('sync.conflict.title')}
       icon={<IconCircle icon={GitCompareArrows} tone="amber" size={48} />}
     >
-      <Text color="textSecondary">{t('more.conflict.message')}</Text>
-      {conflict &&
-        VERSIONS.map((version) => (
-          <Card key={version} gap="md" borderWidth={1} borderColor="border">
-            <YStack gap="xs">
-              <Text role="heading" weight="semibold">
-                {t(`more.conflict.${version}.title`)}
-              </Text>
-              {describeFields(conflict.versions[version])
-                .filter(({ name }) => conflict.fieldNames.includes(name))
-                .map(({ name, label, value }) => (
-                  <XStack key={name} gap="md">
-                    <Text color="textSecondary">{label}</Text>
-                    <Text flex={1} weight="medium" align="right">
-                      {value}
-                    </Text>
-                  </XStack>
-                ))}
-            </YStack>
-            <Button
-              isCompact
-              variant={version === 'local' ? 'primary' : 'secondary'}
-              label={t(`more.conflict.${version}.keep`)}
-              onPress={() => conflict.resolve(version)}
-            />
-          </Card>
-        ))}
-      <Button
-        isCompact
-        variant="text"
-        label={t('common.discard.cancel')}
-        onPress={() => conflict?.resolve(null)}
-      />
+      {conflict && (
+        // The key clears the choices if the teammate changes the record again.
+        <ConflictForm
+          key={JSON.stringify(conflict.currentFields)}
+          conflict={conflict}
+          descriptors={descriptors}
+        />
+      )}
     </Sheet>
   );
 }

@@ -2,15 +2,12 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { type ConfirmedWrite, confirmOnlineWrite } from '@/hooks/confirmOnlineWrite';
 import { useCanWriteOnline } from '@/hooks/useIsOnline';
-import { showErrorToast } from '@/hooks/useOnlineWrite';
-import { type Confirmation, requestConfirmation } from '@/stores/confirmation';
-import { showToast } from '@/stores/toast';
 
 export interface OnlineDeleteButtonProps {
   label: string;
-  confirmation: Confirmation;
-  successMessage: string;
+  confirmation: Omit<ConfirmedWrite, 'sendWrite'>;
   deletion: UseMutationResult<void, Error, string>;
   recordId: string;
 }
@@ -19,21 +16,10 @@ export interface OnlineDeleteButtonProps {
 export function OnlineDeleteButton({
   label,
   confirmation,
-  successMessage,
   deletion,
   recordId,
 }: OnlineDeleteButtonProps): ReactNode {
   const canWrite = useCanWriteOnline();
-
-  async function confirmAndDelete(): Promise<void> {
-    if (await requestConfirmation({ ...confirmation, isDestructive: true })) {
-      deletion.mutate(recordId, {
-        onSuccess: () => showToast({ message: successMessage }),
-        onError: showErrorToast,
-      });
-    }
-  }
-
   return (
     <Button
       isCompact
@@ -41,7 +27,9 @@ export function OnlineDeleteButton({
       label={label}
       disabled={!canWrite}
       isLoading={deletion.isPending}
-      onPress={confirmAndDelete}
+      onPress={() =>
+        confirmOnlineWrite({ ...confirmation, sendWrite: () => deletion.mutateAsync(recordId) })
+      }
     />
   );
 }

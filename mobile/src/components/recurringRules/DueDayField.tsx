@@ -10,12 +10,11 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/theme/metrics';
+import { getMaxDayOfPeriod, type Schedule } from '@/utils/recurringRules';
 
-import { type Schedule, useScheduleFormat } from './useScheduleFormat';
+import { useScheduleFormat } from './useScheduleFormat';
 
-const DAYS_PER_WEEK = 7;
 const MIN_DAYS_PER_MONTH = 28;
-const MAX_DAYS_PER_MONTH = 31;
 
 export interface DueDayFieldProps {
   schedule: Schedule;
@@ -57,9 +56,10 @@ export function DueDayField({ schedule, onChange }: DueDayFieldProps): ReactNode
   const { t } = useTranslation();
   const formatSchedule = useScheduleFormat();
   const [isOpen, setIsOpen] = useState(false);
-  const { frequency, day_of_period: value } = schedule;
+  const { frequency } = schedule;
   const title = t('recurringRules.dueDay');
-  const dayCount = frequency === 'weekly' ? DAYS_PER_WEEK : MAX_DAYS_PER_MONTH;
+  const dayCount = getMaxDayOfPeriod(schedule);
+  const value = Math.min(schedule.day_of_period, dayCount);
   const options = Array.from({ length: dayCount }, (_, index) => ({
     value: index + 1,
     label: formatSchedule({ ...schedule, day_of_period: index + 1 }),

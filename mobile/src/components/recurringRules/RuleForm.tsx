@@ -1,29 +1,24 @@
 import type { ReactNode } from 'react';
-import { FormProvider, useController, useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_LENGTHS } from '@/api/generated/limits';
-import { AdminFormScreen } from '@/components/common/AdminFormScreen';
+import { AdminFormScreen, type AdminFormScreenProps } from '@/components/common/AdminFormScreen';
 import { AdminOnlySwitch } from '@/components/common/AdminOnlySwitch';
-import { FormExitGuard } from '@/components/common/FormExitGuard';
-import { MoneyFields } from '@/components/common/MoneyFields';
-import { TransactionTypeControl } from '@/components/common/TransactionTypeControl';
+import { TransactionTemplateFields } from '@/components/common/TransactionTemplateFields';
 import { RowGroup } from '@/components/ui/Card';
-import { FormTextField } from '@/components/ui/TextField';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
-import type { RuleFields } from '@/hooks/useRecurringRuleWrites';
-import { buildTextRules } from '@/i18n/validationRules';
+import type { EditableRuleFields } from '@/hooks/useRecurringRuleWrites';
 
 import { ScheduleFields } from './ScheduleFields';
 import { StoredRuleActions } from './StoredRuleActions';
 
-export interface RuleFormProps {
+export interface RuleFormProps extends Pick<
+  AdminFormScreenProps<EditableRuleFields>,
+  'isDeleted' | 'onSave'
+> {
   /** Set when a stored rule is edited. */
   ruleId?: string;
-  initialFields: RuleFields;
-  /** Closes the form without asking about unsaved changes. */
-  isDeleted?: boolean;
-  onSave: (fields: RuleFields) => Promise<unknown>;
+  initialFields: EditableRuleFields;
   /** Rendered below the fields. */
   children?: ReactNode;
 }
@@ -31,53 +26,38 @@ export interface RuleFormProps {
 export function RuleForm({
   ruleId,
   initialFields,
-  isDeleted = false,
+  isDeleted,
   onSave,
   children,
 }: RuleFormProps): ReactNode {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: initialFields });
   const { control } = form;
-  const { field: type } = useController({ control, name: 'type' });
   const { field: adminOnly } = useController({ control, name: 'admin_only' });
-  const { submitForm, isSaving, isSaved } = useFormSubmit(form, (fields) =>
-    onSave({ ...fields, label: fields.label.trim() }),
-  );
   const isStored = ruleId !== undefined;
-
   return (
-    <FormProvider {...form}>
-      <AdminFormScreen
-        title={t(isStored ? 'recurringRules.editTitle' : 'recurringRules.newTitle')}
-        submitLabel={t('common.save')}
-        isSaving={isSaving}
-        onSubmit={submitForm}
-      >
-        {isStored && <StoredRuleActions control={control} ruleId={ruleId} />}
-        <TransactionTypeControl value={type.value} onChange={type.onChange} />
-        <FormTextField
-          control={control}
-          name="label"
-          rules={buildTextRules({
-            maxLength: MAX_LENGTHS.RecurringRuleFields.label,
-            requiredMessage: t('recurringRules.labelRequired'),
-          })}
-          label={t('recurringRules.label')}
-          placeholder={t('recurringRules.labelPlaceholder')}
-          autoComplete="off"
-          enterKeyHint="done"
+    <AdminFormScreen
+      form={form}
+      title={t(isStored ? 'recurringRules.editTitle' : 'recurringRules.newTitle')}
+      isDeleted={isDeleted}
+      onSave={(fields) => onSave({ ...fields, label: fields.label.trim() })}
+    >
+      {isStored && <StoredRuleActions control={control} ruleId={ruleId} />}
+      <TransactionTemplateFields
+        textNamespace="recurringRules"
+        maxLabelLength={MAX_LENGTHS.RecurringRuleFields.label}
+        initialCurrency={initialFields.currency}
+        amountHint={isStored ? t('recurringRules.editHint') : undefined}
+      />
+      <ScheduleFields control={control} ruleId={ruleId} />
+      <RowGroup>
+        <AdminOnlySwitch
+          subtitle={t(isStored ? 'recurringRules.adminOnlyEditHint' : 'common.adminOnlyHint')}
+          value={adminOnly.value}
+          onChange={adminOnly.onChange}
         />
-        <MoneyFields
-          initialCurrency={initialFields.currency}
-          amountHint={isStored ? t('recurringRules.editHint') : undefined}
-        />
-        <ScheduleFields control={control} ruleId={ruleId} />
-        <RowGroup>
-          <AdminOnlySwitch value={adminOnly.value} onChange={adminOnly.onChange} />
-        </RowGroup>
-        {children}
-        <FormExitGuard control={control} isSaved={isSaved || isDeleted} />
-      </AdminFormScreen>
-    </FormProvider>
+      </RowGroup>
+      {children}
+    </AdminFormScreen>
   );
 }

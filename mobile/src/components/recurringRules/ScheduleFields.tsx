@@ -10,7 +10,7 @@ import { Field } from '@/components/ui/Field';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useClinicTime } from '@/hooks/useClinicTime';
 import { useRulePreview } from '@/hooks/useRecurringRules';
-import type { RuleFields } from '@/hooks/useRecurringRuleWrites';
+import type { EditableRuleFields } from '@/hooks/useRecurringRuleWrites';
 import { type ClinicDate, EARLIEST_DATE } from '@/utils/clinicTime';
 import { getDayOfPeriod } from '@/utils/recurringRules';
 
@@ -18,7 +18,7 @@ import { DueDayField } from './DueDayField';
 import { SchedulePreview } from './SchedulePreview';
 
 export interface ScheduleFieldsProps {
-  control: Control<RuleFields>;
+  control: Control<EditableRuleFields>;
   /** The stored rule, whose frequency and start_date cannot be edited. */
   ruleId?: string;
 }

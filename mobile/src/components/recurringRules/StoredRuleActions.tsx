@@ -9,10 +9,10 @@ import { RowGroup } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Row';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import type { RuleFields } from '@/hooks/useRecurringRuleWrites';
+import type { EditableRuleFields } from '@/hooks/useRecurringRuleWrites';
 
 export interface StoredRuleActionsProps {
-  control: Control<RuleFields>;
+  control: Control<EditableRuleFields>;
   ruleId: string;
 }
 

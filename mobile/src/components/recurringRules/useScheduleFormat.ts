@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import type { RecurringRuleRead } from '@/api/generated/api.schemas';
 import { useFormat } from '@/i18n/useFormat';
 import { addDays } from '@/utils/clinicTime';
 import { getPeriodRange } from '@/utils/periods';
-
-export type Schedule = Pick<RecurringRuleRead, 'frequency' | 'day_of_period' | 'start_date'>;
+import { getMaxDayOfPeriod, type Schedule } from '@/utils/recurringRules';
 
 /** Returns a function that describes a schedule: "Every Friday", "Monthly, day 25". */
 export function useScheduleFormat(): (schedule: Schedule) => string {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  return ({ frequency, day_of_period: day, start_date: startDate }) => {
+  return (schedule) => {
+    const { frequency, start_date: startDate } = schedule;
+    const day = Math.min(schedule.day_of_period, getMaxDayOfPeriod(schedule));
     const monday = getPeriodRange(startDate, 'week').start_date;
     return t(`recurringRules.schedules.${frequency}`, {
       day,

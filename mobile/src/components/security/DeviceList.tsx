@@ -4,18 +4,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AuthSessionRead } from '@/api/generated/api.schemas';
+import { SectionFallback } from '@/components/common/SectionFallback';
 import { Badge } from '@/components/ui/Badge';
 import { RowGroup } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Row';
 import { LabeledGroup } from '@/components/ui/Section';
+import { confirmOnlineWrite } from '@/hooks/confirmOnlineWrite';
 import { useAuthSessions, useDeleteAuthSession } from '@/hooks/useAuthSessions';
 import { useClinicTime } from '@/hooks/useClinicTime';
 import { useIsOnline } from '@/hooks/useIsOnline';
-
-import { confirmRevocation } from './confirmRevocation';
-import { GroupFallback } from './GroupFallback';
 
 function DeviceRow({ authSession }: { authSession: AuthSessionRead }): ReactNode {
   const { t } = useTranslation();
@@ -25,12 +24,12 @@ function DeviceRow({ authSession }: { authSession: AuthSessionRead }): ReactNode
   const name = authSession.device_name ?? t('security.devices.unnamed');
 
   function confirmSignOut(): Promise<void> {
-    return confirmRevocation({
+    return confirmOnlineWrite({
       title: t('security.devices.signOutTitle'),
       message: t('security.devices.signOutMessage', { name }),
       confirmLabel: t('security.devices.signOut'),
       successMessage: t('security.devices.signedOut'),
-      sendRequest: () => deletion.mutateAsync(authSession.id),
+      sendWrite: () => deletion.mutateAsync(authSession.id),
     });
   }
 
@@ -84,7 +83,7 @@ export function DeviceList(): ReactNode {
           ))}
         </RowGroup>
       ) : (
-        <GroupFallback query={query} />
+        <SectionFallback query={query} />
       )}
     </LabeledGroup>
   );

@@ -24,7 +24,7 @@ export function LastAdminNotice(): ReactNode {
         />
         <Button
           label={t('security.deletion.lastAdmin.openStaff')}
-          onPress={() => router.push('/staff')}
+          onPress={() => router.navigate('/staff')}
         />
         <Button
           label={t('security.deletion.clinic.action')}

@@ -60,12 +60,10 @@ export function LockScreen(): ReactNode {
             </Circle>
           </YStack>
           <Text role="heading" variant="heading" align="center">
-            {t(isConfirmingSignOut ? 'security.lock.signOutTitle' : 'security.lock.locked')}
+            {t(isConfirmingSignOut ? 'more.signOut.title' : 'security.lock.locked')}
           </Text>
           <Text color="textSecondary" align="center">
-            {t(
-              isConfirmingSignOut ? 'security.lock.signOutMessage' : 'security.lock.lockedMessage',
-            )}
+            {t(isConfirmingSignOut ? 'more.signOut.message' : 'security.lock.lockedMessage')}
           </Text>
           {isConfirmingSignOut && unsentCount > 0 && (
             <Text weight="medium" color="amber" align="center">
@@ -75,7 +73,7 @@ export function LockScreen(): ReactNode {
         </YStack>
         {isConfirmingSignOut ? (
           <>
-            <Button label={t('security.lock.signOut')} variant="destructive" onPress={signOut} />
+            <Button label={t('more.signOut.action')} variant="destructive" onPress={signOut} />
             <Button
               label={t('common.cancel')}
               variant="text"
@@ -93,7 +91,7 @@ export function LockScreen(): ReactNode {
               onPress={requestUnlock}
             />
             <Button
-              label={t('security.lock.signOut')}
+              label={t('more.signOut.action')}
               variant="text"
               onPress={() => setIsConfirmingSignOut(true)}
             />

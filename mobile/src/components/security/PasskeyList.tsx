@@ -5,18 +5,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PasskeyRead } from '@/api/generated/api.schemas';
+import { SectionFallback } from '@/components/common/SectionFallback';
 import { RowGroup } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Row';
 import { LabeledGroup } from '@/components/ui/Section';
+import { confirmOnlineWrite } from '@/hooks/confirmOnlineWrite';
 import { useClinicTime } from '@/hooks/useClinicTime';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAddPasskey, useDeletePasskey, usePasskeys } from '@/hooks/usePasskeys';
 import { getServices } from '@/services/registry';
-
-import { confirmRevocation } from './confirmRevocation';
-import { GroupFallback } from './GroupFallback';
 
 function PasskeyRow({ passkey }: { passkey: PasskeyRead }): ReactNode {
   const { t } = useTranslation();
@@ -30,12 +29,12 @@ function PasskeyRow({ passkey }: { passkey: PasskeyRead }): ReactNode {
   }
 
   function confirmRemoval(): Promise<void> {
-    return confirmRevocation({
+    return confirmOnlineWrite({
       title: t('security.passkeys.removeTitle'),
       message: t('security.passkeys.removeMessage', { name }),
       confirmLabel: t('security.passkeys.remove'),
       successMessage: t('security.passkeys.removed'),
-      sendRequest: () => deletion.mutateAsync(passkey.id),
+      sendWrite: () => deletion.mutateAsync(passkey.id),
     });
   }
 
@@ -83,7 +82,7 @@ export function PasskeyList(): ReactNode {
           />
         </RowGroup>
       ) : (
-        <GroupFallback query={query} />
+        <SectionFallback query={query} />
       )}
     </LabeledGroup>
   );

@@ -9,13 +9,11 @@ import { RowGroup } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Row';
 import { LabeledGroup } from '@/components/ui/Section';
+import { confirmOnlineWrite } from '@/hooks/confirmOnlineWrite';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMe } from '@/hooks/useMe';
 import { useMembers } from '@/hooks/useMembers';
 import { useUpdateMember } from '@/hooks/useMemberWrites';
-import { showErrorToast } from '@/hooks/useOnlineWrite';
-import { requestConfirmation } from '@/stores/confirmation';
-import { showToast } from '@/stores/toast';
 import { isLastActiveAdmin, type StaffMember } from '@/utils/staff';
 
 const ACTIONS = {
@@ -50,22 +48,20 @@ export function MemberActions({ member }: MemberActionsProps): ReactNode {
     return isAllowedByClinicStatus && isOnline && !isLastAdmin && !update.isPending;
   }
 
-  async function runAction(action: MemberAction): Promise<void> {
+  function confirmAction(action: MemberAction): Promise<void> {
     const values = {
       name: member.name,
       role: t(`common.roles.${member.role}`),
       context: member.id === me.member.id ? 'self' : undefined,
     };
-    const isConfirmed = await requestConfirmation({
+    return confirmOnlineWrite({
       title: t(`staff.actions.${action}.title`, values),
       message: t(`staff.actions.${action}.message`, values),
       confirmLabel: t(`staff.actions.${action}.label`),
       isDestructive: action === 'deactivate',
+      successMessage: t(`staff.actions.${action}.done`, { name: member.name }),
+      sendWrite: () => update.mutateAsync(ACTIONS[action].fields),
     });
-    if (isConfirmed) {
-      await update.mutateAsync(ACTIONS[action].fields);
-      showToast({ message: t(`staff.actions.${action}.done`, { name: member.name }) });
-    }
   }
 
   return (
@@ -83,7 +79,7 @@ export function MemberActions({ member }: MemberActionsProps): ReactNode {
             subtitleLineCount={0}
             leading={<IconCircle icon={ACTIONS[action].icon} tone={ACTIONS[action].tone} />}
             disabled={!isAvailable(action)}
-            onPress={() => runAction(action).catch(showErrorToast)}
+            onPress={() => confirmAction(action)}
           />
         ))}
       </RowGroup>

@@ -1,4 +1,4 @@
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
@@ -15,19 +15,14 @@ import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { LabeledGroup } from '@/components/ui/Section';
 import { useClinicTime } from '@/hooks/useClinicTime';
 import { useCanWriteOnline } from '@/hooks/useIsOnline';
-import { useMe } from '@/hooks/useMe';
 import { useRecurringRules } from '@/hooks/useRecurringRules';
 import { groupRulesByStatus } from '@/utils/recurringRules';
 
 export default function RecurringRulesScreen(): ReactNode {
   const { t } = useTranslation();
   const { today } = useClinicTime();
-  const { isAdmin } = useMe();
   const canWrite = useCanWriteOnline();
   const query = useRecurringRules();
-  if (!isAdmin) {
-    return <Redirect href="/more" />;
-  }
   const groups = groupRulesByStatus(query.data ?? [], today);
   const addAction = {
     label: t('recurringRules.add'),

@@ -8,12 +8,13 @@ import { DeletionFlow } from '@/components/security/DeletionFlow';
 import { LastAdminNotice } from '@/components/security/LastAdminNotice';
 import { useMe } from '@/hooks/useMe';
 import { useMembers } from '@/hooks/useMembers';
+import { isLastActiveAdmin } from '@/utils/staff';
 
 export default function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
-  const { isAdmin } = useMe();
-  const activeAdmins = useMembers().data?.filter(({ role, active }) => role === 'admin' && active);
-  if (isAdmin && activeAdmins?.length === 1) {
+  const { member } = useMe();
+  const { data: members = [] } = useMembers();
+  if (isLastActiveAdmin(member, members)) {
     return <LastAdminNotice />;
   }
   return (

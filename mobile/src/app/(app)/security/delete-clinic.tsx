@@ -1,4 +1,3 @@
-import { Redirect } from 'expo-router';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -9,14 +8,9 @@ import { ClinicExportRow } from '@/components/security/ClinicExportRow';
 import { DeletionFlow } from '@/components/security/DeletionFlow';
 import { RowGroup } from '@/components/ui/Card';
 import { LabeledGroup } from '@/components/ui/Section';
-import { useMe } from '@/hooks/useMe';
 
 export default function DeleteClinicScreen(): ReactNode {
   const { t } = useTranslation();
-  const { isAdmin } = useMe();
-  if (!isAdmin) {
-    return <Redirect href="/security" />;
-  }
   return (
     <DeletionFlow
       target="clinic"

@@ -36,7 +36,7 @@ export default function SecurityScreen(): ReactNode {
               title={t('security.privacy.title')}
               leading={<IconCircle icon={ShieldCheck} tone="green" />}
               hasChevron
-              onPress={() => router.push('/security/privacy')}
+              onPress={() => router.navigate('/security/privacy')}
             />
             {isAdmin && <ClinicExportRow />}
           </RowGroup>
@@ -47,7 +47,7 @@ export default function SecurityScreen(): ReactNode {
             titleColor="red"
             leading={<IconCircle icon={UserRoundX} tone="red" />}
             hasChevron
-            onPress={() => router.push('/security/delete-account')}
+            onPress={() => router.navigate('/security/delete-account')}
           />
           {isAdmin && (
             <Row
@@ -55,7 +55,7 @@ export default function SecurityScreen(): ReactNode {
               titleColor="red"
               leading={<IconCircle icon={Hospital} tone="red" />}
               hasChevron
-              onPress={() => router.push('/security/delete-clinic')}
+              onPress={() => router.navigate('/security/delete-clinic')}
             />
           )}
         </RowGroup>

@@ -1,5 +1,5 @@
 import { YStack } from '@tamagui/stacks';
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
@@ -11,21 +11,16 @@ import { ShortcutList } from '@/components/shortcuts/list/ShortcutList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { Screen } from '@/components/ui/Screen';
+import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useCanWriteOnline } from '@/hooks/useIsOnline';
-import { useMe } from '@/hooks/useMe';
 import { useShortcuts } from '@/hooks/useShortcuts';
 import { space } from '@/theme/metrics';
 
 export default function ShortcutsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { isAdmin } = useMe();
   const canWrite = useCanWriteOnline();
   const query = useShortcuts();
-  if (!isAdmin) {
-    return <Redirect href="/more" />;
-  }
   const shortcuts = query.data ?? [];
   const canReorder = canWrite && shortcuts.length > 1;
   const addAction = {
@@ -44,26 +39,35 @@ export default function ShortcutsScreen(): ReactNode {
           )
         }
       />
-      <YStack gap="md" paddingHorizontal="lg" paddingBottom="md">
-        <AdminWriteBanner />
-        {!query.data && <QueryFallback query={query} />}
-        {query.data?.length === 0 && (
-          <EmptyState
-            subject="receipt"
-            icon={Zap}
-            tone="amber"
-            title={t('shortcuts.empty.title')}
-            message={t('shortcuts.empty.message')}
-            action={addAction}
-          />
-        )}
-        {canReorder && (
-          <Text variant="caption" color="textSecondary" style={{ paddingHorizontal: space.xs }}>
-            {t('shortcuts.reorder.hint')}
-          </Text>
-        )}
-      </YStack>
-      {shortcuts.length > 0 && <ShortcutList shortcuts={shortcuts} canReorder={canReorder} />}
+      {shortcuts.length > 0 ? (
+        <>
+          <YStack gap="md" paddingHorizontal="lg" paddingBottom="md">
+            <AdminWriteBanner />
+            {canReorder && (
+              <Text variant="caption" color="textSecondary" style={{ paddingHorizontal: space.xs }}>
+                {t('shortcuts.reorder.hint')}
+              </Text>
+            )}
+          </YStack>
+          <ShortcutList shortcuts={shortcuts} canReorder={canReorder} />
+        </>
+      ) : (
+        <ScreenScrollView onRefresh={query.refetch}>
+          <AdminWriteBanner />
+          {query.data ? (
+            <EmptyState
+              subject="receipt"
+              icon={Zap}
+              tone="amber"
+              title={t('shortcuts.empty.title')}
+              message={t('shortcuts.empty.message')}
+              action={addAction}
+            />
+          ) : (
+            <QueryFallback query={query} />
+          )}
+        </ScreenScrollView>
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import IdCard from 'lucide-react-native/icons/id-card';
 import type { ReactNode } from 'react';
@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AdminWriteBanner } from '@/components/common/AdminWriteBanner';
 import { RecordFallbackScreen } from '@/components/common/QueryFallback';
-import { SignOutMemberButton } from '@/components/security/SignOutMemberButton';
+import { SignOutMemberRow } from '@/components/security/SignOutMemberRow';
 import { MemberActions } from '@/components/staff/MemberActions';
 import { MemberHeader } from '@/components/staff/MemberHeader';
 import { MemberStatusBanner } from '@/components/staff/MemberStatus';
@@ -25,9 +25,6 @@ export default function MemberScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useMembers();
   const member = listStaff(query.data ?? []).find((candidate) => candidate.id === id);
-  if (!me.isAdmin) {
-    return <Redirect href="/staff" />;
-  }
   if (!member) {
     return <RecordFallbackScreen title={t('staff.memberTitle')} query={query} />;
   }
@@ -53,9 +50,7 @@ export default function MemberScreen(): ReactNode {
           />
         </RowGroup>
         <MemberActions member={member} />
-        {status === 'active' && member.id !== me.member.id && (
-          <SignOutMemberButton member={member} />
-        )}
+        {status === 'active' && member.id !== me.member.id && <SignOutMemberRow member={member} />}
       </ScreenScrollView>
     </Screen>
   );

@@ -6,11 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorResponse } from '@/api/errors';
 import { AdminFormScreen } from '@/components/common/AdminFormScreen';
-import { FormExitGuard } from '@/components/common/FormExitGuard';
 import { AssistantPermissions } from '@/components/staff/AssistantPermissions';
 import { InvitationFields, type InvitationValues } from '@/components/staff/InvitationFields';
 import { closeScreen } from '@/components/ui/navigation';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useMe } from '@/hooks/useMe';
 import { useMembers } from '@/hooks/useMembers';
 import { useInviteMember } from '@/hooks/useMemberWrites';
@@ -49,22 +47,17 @@ export default function InviteMemberScreen(): ReactNode {
     }
   }
 
-  const { submitForm, isSaving, isSaved } = useFormSubmit(form, sendInvitation);
   return (
     <AdminFormScreen
+      form={form}
       title={t('staff.invite.title')}
       submitLabel={t('staff.invite.submit')}
-      isSaving={isSaving}
-      onSubmit={submitForm}
+      onSave={sendInvitation}
+      // The member's screen explains a failed mail and offers to send it again.
+      onSaved={isMailSent ? closeScreen : () => router.replace(`/staff/${id}`)}
     >
       <InvitationFields form={form} />
       <AssistantPermissions />
-      <FormExitGuard
-        control={form.control}
-        isSaved={isSaved}
-        // The member's screen explains a failed mail and offers to send it again.
-        onSaved={isMailSent ? closeScreen : () => router.replace(`/staff/${id}`)}
-      />
     </AdminFormScreen>
   );
 }

@@ -2,19 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ShortcutRead } from '@/api/generated/api.schemas';
-import {
-  type FieldDescription,
-  OnlineConflictSheet,
-} from '@/components/common/OnlineConflictSheet';
+import { type FieldDescriptor, OnlineConflictSheet } from '@/components/common/OnlineConflictSheet';
 import { OnlineDeleteButton } from '@/components/common/OnlineDeleteButton';
+import {
+  AMOUNT_FIELD_GROUP,
+  useTemplateDescriptors,
+} from '@/components/common/TransactionTemplateFields';
 import { useOnlineEdit } from '@/hooks/useOnlineEdit';
 import {
   type EditableShortcutFields,
   useDeleteShortcut,
   useUpdateShortcut,
 } from '@/hooks/useShortcutWrites';
-import { useFormat } from '@/i18n/useFormat';
-import { getSignedAmount } from '@/utils/money';
 
 import { ShortcutForm } from './ShortcutForm';
 
@@ -25,26 +24,26 @@ export interface ShortcutEditorProps {
 
 export function ShortcutEditor({ shortcut }: ShortcutEditorProps): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney } = useFormat();
   const { id, sort: _sort, ...initialFields } = shortcut;
   const deletion = useDeleteShortcut();
   const { saveFields, conflict } = useOnlineEdit({
     initialFields,
-    fieldGroup: ['type', 'amount', 'currency'],
+    fieldGroup: AMOUNT_FIELD_GROUP,
     sendPatch: useUpdateShortcut(id).mutateAsync,
   });
-
-  function describeFields(fields: EditableShortcutFields): FieldDescription[] {
-    const amount = formatMoney(getSignedAmount(fields), fields.currency, { showPlusSign: true });
-    const paymentMethod = t(`common.paymentMethods.${fields.payment_method}`);
-    return [
-      { name: 'label', label: t('shortcuts.label'), value: fields.label },
-      { name: 'amount', label: t('common.amount'), value: amount },
-      { name: 'payment_method', label: t('common.paymentMethod'), value: paymentMethod },
-      { name: 'icon', label: t('shortcuts.icon'), value: t(`shortcuts.icons.${fields.icon}`) },
-      { name: 'color', label: t('shortcuts.color'), value: t(`shortcuts.colors.${fields.color}`) },
-    ];
-  }
+  const descriptors: FieldDescriptor<EditableShortcutFields>[] = [
+    ...useTemplateDescriptors('shortcuts'),
+    {
+      fieldNames: ['icon'],
+      label: t('shortcuts.icon'),
+      formatValue: ({ icon }) => t(`shortcuts.icons.${icon}`),
+    },
+    {
+      fieldNames: ['color'],
+      label: t('shortcuts.color'),
+      formatValue: ({ color }) => t(`shortcuts.colors.${color}`),
+    },
+  ];
 
   return (
     <ShortcutForm
@@ -59,12 +58,12 @@ export function ShortcutEditor({ shortcut }: ShortcutEditorProps): ReactNode {
           title: t('shortcuts.remove.title', { label: shortcut.label }),
           message: t('shortcuts.remove.message'),
           confirmLabel: t('shortcuts.remove.confirm'),
+          successMessage: t('shortcuts.remove.done'),
         }}
-        successMessage={t('shortcuts.remove.done')}
         deletion={deletion}
         recordId={id}
       />
-      <OnlineConflictSheet conflict={conflict} describeFields={describeFields} />
+      <OnlineConflictSheet conflict={conflict} descriptors={descriptors} />
     </ShortcutForm>
   );
 }

@@ -4,6 +4,8 @@ export const more = {
   notifications: 'Notifications',
   signOut: {
     action: 'Sign out',
+    title: 'Sign out of this phone?',
+    message: 'You’ll need a connection and a code or a passkey to get back in.',
     unsentTitle_one: '{{count}} entry hasn’t been sent',
     unsentTitle_other: '{{count}} entries haven’t been sent',
     unsentMessage:
@@ -35,6 +37,7 @@ export const more = {
     currenciesHint:
       'A currency that is off can’t be picked for new entries. Its records and totals stay.',
     defaultBadge: 'Default',
+    asDefault: '{{currency}} (default)',
     defaultCurrencyHint: 'New entries start in this currency.',
     adminOnly: 'Only an administrator can change these settings.',
     saved: 'Clinic settings saved',
@@ -49,10 +52,6 @@ export const more = {
       message: 'Try the name of the country, or of its largest city.',
     },
   },
-  conflict: {
-    title: 'A teammate changed this too',
-    message: 'Choose which version to keep. Your other changes are saved either way.',
-    stored: { title: 'Their version', keep: 'Keep theirs' },
-    local: { title: 'Your version', keep: 'Keep mine' },
-  },
+  conflictMessage: 'Choose what to keep. Your other changes are saved either way.',
+  notNow: 'Not now',
 };

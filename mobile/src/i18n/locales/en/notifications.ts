@@ -59,7 +59,6 @@ export const notifications = {
     title: 'Turn on notifications',
     message: 'Get reminders and your team’s entries on this phone. They never name a patient.',
     allow: 'Turn on',
-    dismiss: 'Not now',
   },
   denied: {
     title: 'Notifications are off on this phone',

@@ -39,7 +39,7 @@ export const reports = {
   },
   paymentMethods: {
     title: 'Payment methods',
-    cashSurplus: '{{amount}} should be in the drawer',
+    cashSurplus: 'The drawer should be up by {{amount}}',
     cashDeficit: 'The drawer should be down by {{amount}}',
     cashHint: 'Cash received minus cash paid in this period.',
   },

@@ -4,10 +4,12 @@ export const more = {
   notifications: 'Bildirimler',
   signOut: {
     action: 'Çıkış yap',
+    title: 'Bu telefondan çıkış yapılsın mı?',
+    message: 'Yeniden girmek için internet bağlantısı ile bir kod veya geçiş anahtarı gerekir.',
     unsentTitle_one: '{{count}} kayıt henüz gönderilmedi',
     unsentTitle_other: '{{count}} kayıt henüz gönderilmedi',
     unsentMessage:
-      'Gönderilmeyen kayıtlar bu telefonda kalır. Siz burada yeniden giriş yapana kadar ekibiniz göremez.',
+      'Gönderilmemiş kayıtlar bu telefonda kalır. Siz bu telefonda yeniden giriş yapana kadar ekibiniz bunları göremez.',
     confirm: 'Yine de çıkış yap',
     cancel: 'Oturumu açık tut',
   },
@@ -24,7 +26,7 @@ export const more = {
     languageHint: 'Bildirimleriniz de bu dilde gelir.',
     languages: { tr: 'Türkçe', en: 'English' },
     theme: 'Tema',
-    themeHint: 'Sistem, telefonunuzun açık ya da koyu ayarına uyar.',
+    themeHint: '“Sistem” seçiliyken telefonunuzun teması kullanılır.',
     themes: { system: 'Sistem', light: 'Açık', dark: 'Koyu' },
   },
   clinic: {
@@ -33,8 +35,9 @@ export const more = {
     nameRequired: 'Kliniğin adını girin.',
     currencies: 'Para birimleri',
     currenciesHint:
-      'Kapalı para birimi yeni kayıtlarda seçilemez. Eski kayıtları ve toplamları durur.',
+      'Kapalı para birimi yeni kayıtlarda seçilemez. Eski kayıtları ve toplamları silinmez.',
     defaultBadge: 'Varsayılan',
+    asDefault: '{{currency}} (varsayılan)',
     defaultCurrencyHint: 'Yeni kayıtlar bu para birimiyle açılır.',
     adminOnly: 'Bu ayarları yalnızca yöneticiler değiştirebilir.',
     saved: 'Klinik ayarları kaydedildi',
@@ -49,10 +52,6 @@ export const more = {
       message: 'Ülkenin ya da en büyük şehrinin adını deneyin.',
     },
   },
-  conflict: {
-    title: 'Bunu bir ekip arkadaşınız da değiştirdi',
-    message: 'Hangisinin kalacağını seçin. Diğer değişiklikleriniz her durumda kaydedilir.',
-    stored: { title: 'Onun girdiği', keep: 'Onunki kalsın' },
-    local: { title: 'Sizin girdiğiniz', keep: 'Benimki kalsın' },
-  },
+  conflictMessage: 'Hangisinin kalacağını seçin. Diğer değişiklikleriniz her durumda kaydedilir.',
+  notNow: 'Şimdi değil',
 };

@@ -11,7 +11,7 @@ export const notifications = {
   transaction: { income: '{{amount}} gelir', expense: '{{amount}} gider' },
   scheduleChange: {
     created: '{{kind}} planlandı',
-    moved: '{{kind}} saati değişti',
+    moved: '{{kind}} zamanı değişti',
     updated: '{{kind}} güncellendi',
     deleted: '{{kind}} silindi',
     completed: '{{kind}} tamamlandı',
@@ -59,7 +59,6 @@ export const notifications = {
     title: 'Bildirimleri açın',
     message: 'Hatırlatmalar ve ekibinizin kayıtları bu telefona gelsin. Hasta adı gösterilmez.',
     allow: 'İzin ver',
-    dismiss: 'Şimdi değil',
   },
   denied: {
     title: 'Bu telefonda bildirimler kapalı',

@@ -12,7 +12,7 @@ export const reports = {
   uncounted_other: 'Gönderilmemiş {{count}} kayıt henüz rakamlara yansımadı.',
   comparison: {
     increase: '{{previous}} {{amount}} fazla',
-    decrease: '{{previous}} {{amount}} az',
+    decrease: '{{previous}} {{amount}} daha az',
     unchanged: '{{previous}} farkı yok',
     previous: {
       day: 'Önceki günden',
@@ -34,12 +34,12 @@ export const reports = {
   operations: {
     income: 'İşleme göre gelir',
     expense: 'İşleme göre gider',
-    unlabeled: 'Belirtilmemiş',
+    unlabeled: 'Adsız işlem',
     remainder: '{{operationCount}} kalem daha',
   },
   paymentMethods: {
     title: 'Ödeme yöntemleri',
-    cashSurplus: 'Kasada {{amount}} olmalı',
+    cashSurplus: 'Kasa {{amount}} artmış olmalı',
     cashDeficit: 'Kasa {{amount}} azalmış olmalı',
     cashHint: 'Bu dönemde alınan ve ödenen nakdin farkı.',
   },

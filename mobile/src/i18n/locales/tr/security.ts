@@ -14,10 +14,6 @@ export const security = {
     locked: 'Vezne kilitli',
     lockedMessage: 'Devam etmek için yüzünüzü, parmak izinizi veya telefon şifrenizi kullanın.',
     unlock: 'Kilidi aç',
-    signOut: 'Çıkış yap',
-    signOutTitle: 'Bu telefondan çıkış yapılsın mı?',
-    signOutMessage:
-      'Yeniden girmek için internet bağlantısı ile bir kod veya geçiş anahtarı gerekir.',
     unsent_one: 'Gönderilmemiş {{count}} kayıt, yeniden giriş yapana kadar bu telefonda bekler.',
     unsent_other: 'Gönderilmemiş {{count}} kayıt, yeniden giriş yapana kadar bu telefonda bekler.',
     unavailable: 'Bu telefonda ekran kilidi yok',
@@ -29,7 +25,7 @@ export const security = {
     add: 'Geçiş anahtarı ekle',
     added: 'Geçiş anahtarı eklendi',
     unnamed: 'Geçiş anahtarı',
-    addedOn: 'Eklenme: {{date}}',
+    addedOn: 'Eklendi: {{date}}',
     usedOn: 'Son kullanım: {{date}}',
     remove: 'Anahtarı kaldır',
     removeNamed: 'Geçiş anahtarını kaldır: {{name}}',
@@ -41,16 +37,15 @@ export const security = {
     fallbackTitle: 'Geçiş anahtarı kullanılmadı',
     fallbackMessage: 'Yukarıya e-posta adresinizi yazın, size bir kod gönderelim.',
     offerTitle: 'Bir dahaki girişte kod beklemeyin',
-    dismissOffer: 'Öneriyi kapat',
     duplicate: 'Bu telefonda hesabınız için zaten bir geçiş anahtarı var.',
     failed: 'Geçiş anahtarı oluşturulamadı. Telefonda ekran kilidi olduğundan emin olun.',
     unsupported:
       'Bu telefon geçiş anahtarlarını desteklemiyor. E-posta koduyla giriş yapabilirsiniz.',
   },
   devices: {
-    heading: 'Oturum açık cihazlar',
+    heading: 'Oturumu açık cihazlar',
     footnote:
-      'Telefonunuz mu kayboldu? Oturumunu buradan kapatın. İnternete ilk bağlandığında içindeki kayıtlar silinir.',
+      'Telefonunuz mu kayboldu? Oturumunu buradan kapatın. O telefondaki klinik verileri, Vezne sunucuya ilk bağlandığında silinir.',
     unnamed: 'Bilinmeyen cihaz',
     current: 'Bu cihaz',
     signedIn: 'Giriş: {{time}}',
@@ -130,7 +125,7 @@ export const security = {
     },
     control: {
       title: 'Dışa aktarma ve silme',
-      text: 'Yönetici, deneme süresi bitse bile bir hastayı veya tüm kliniği dışa aktarabilir ya da silebilir. Kendi hesabınızı siz silebilirsiniz.',
+      text: 'Yönetici, ücretsiz deneme bitse bile bir hastanın ya da tüm kliniğin verilerini dışa aktarabilir veya silebilir. Kendi hesabınızı siz silebilirsiniz.',
     },
     medical: {
       title: 'Tıbbi tavsiye vermez',

@@ -19,7 +19,7 @@ export const shortcuts = {
   label: 'Kısayol adı',
   labelPlaceholder: 'Örneğin Muayene',
   labelRequired: 'Kısayola bir ad verin.',
-  amountHint: 'Yalnızca yeni kayıtlarda hazır gelir. Geçmiş işlemler değişmez.',
+  amountHint: 'Tutar yeni işlemde hazır gelir, değiştirilebilir. Geçmiş işlemler etkilenmez.',
   preview: 'Önizleme',
   previewHint: 'Ekibiniz böyle görür',
   appearance: 'Simge ve renk',
@@ -28,7 +28,7 @@ export const shortcuts = {
   remove: {
     action: 'Kısayolu kaldır',
     title: '“{{label}}” kaldırılsın mı?',
-    message: 'Tüm ekip için kaldırılır. Bu kısayolla kaydedilen işlemler durur.',
+    message: 'Tüm ekip için kaldırılır. Bu kısayolla kaydedilen işlemler silinmez.',
     confirm: 'Kaldır',
     done: 'Kısayol kaldırıldı',
   },

@@ -23,7 +23,7 @@ export const staff = {
     },
     deactivated: {
       title: 'Giriş yapamaz',
-      message: 'Girdiği bütün kayıtlar kendi adıyla durur.',
+      message: 'Girdiği bütün kayıtlar kendi adıyla kalır.',
     },
   },
   empty: {
@@ -72,10 +72,10 @@ export const staff = {
     },
     deactivate: {
       label: 'Erişimi kapat',
-      description: 'Giriş kapanır, kayıtlar durur',
+      description: 'Giriş yapamaz, kayıtları silinmez',
       title: '{{name}} için erişim kapatılsın mı?',
       message:
-        'Tüm cihazlarda oturumu kapanır ve giriş yapamaz. Kayıtları kendi adıyla durur; erişimini sonradan açabilirsiniz.',
+        'Tüm cihazlarda oturumu kapanır ve giriş yapamaz. Kayıtları kendi adıyla kalır; erişimini sonradan açabilirsiniz.',
       title_self: 'Kendi erişiminiz kapatılsın mı?',
       message_self:
         'Oturumunuz kapanır ve yeniden giriş yapamazsınız. Bunu yalnızca başka bir yönetici geri alabilir.',

@@ -6,28 +6,27 @@ import type { MemberRead } from '@/api/generated/api.schemas';
 import { RowGroup } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Row';
+import { confirmOnlineWrite } from '@/hooks/confirmOnlineWrite';
 import { useDeleteMemberSessions } from '@/hooks/useAuthSessions';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
-import { confirmRevocation } from './confirmRevocation';
-
-export interface SignOutMemberButtonProps {
+export interface SignOutMemberRowProps {
   member: MemberRead;
 }
 
-export function SignOutMemberButton({ member }: SignOutMemberButtonProps): ReactNode {
+export function SignOutMemberRow({ member }: SignOutMemberRowProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const deletion = useDeleteMemberSessions();
   const { id, name } = member;
 
   function confirmSignOut(): Promise<void> {
-    return confirmRevocation({
+    return confirmOnlineWrite({
       title: t('security.member.title'),
       message: t('security.member.message', { name }),
       confirmLabel: t('security.member.confirm'),
       successMessage: t('security.member.signedOut', { name }),
-      sendRequest: () => deletion.mutateAsync(id),
+      sendWrite: () => deletion.mutateAsync(id),
     });
   }
 
