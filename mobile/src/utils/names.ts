@@ -1,6 +1,4 @@
-function splitWords(name: string): string[] {
-  return name.trim().split(/\s+/);
-}
+import { splitWords } from './text';
 
 /** Return the first letters of the first and last word, in their original case. */
 export function getInitials(name: string): string {

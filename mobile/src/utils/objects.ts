@@ -7,11 +7,14 @@ export function pickFields<Source extends object>(
   return Object.fromEntries(entries) as Partial<Source>;
 }
 
-/** Return the fields of newValues that are not strictly equal to those of source. */
+/** Return the fields of newValues that differ from those of source. */
 export function listChangedFields<Source extends object>(
   source: Source,
   newValues: Partial<Source>,
 ): string[] {
   const fields = Object.keys(newValues) as (keyof Source & string)[];
-  return fields.filter((field) => newValues[field] !== source[field]);
+  // Compared as JSON, because a form holds its own copy of an array.
+  return fields.filter(
+    (field) => JSON.stringify(newValues[field]) !== JSON.stringify(source[field]),
+  );
 }

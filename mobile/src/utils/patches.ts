@@ -1,4 +1,4 @@
-import { pickFields } from './objects';
+import { listChangedFields, pickFields } from './objects';
 
 export type Patch<Fields> = Partial<Fields> & { expected_values: Partial<Fields> };
 
@@ -8,10 +8,7 @@ export function listPatchFields<Fields extends object>(
   newFields: Partial<Fields>,
   fieldGroup: string[],
 ): string[] {
-  // Compared as JSON, because a form holds its own copy of an array.
-  const changedFields: string[] = (Object.keys(newFields) as (keyof Fields & string)[]).filter(
-    (field) => JSON.stringify(newFields[field]) !== JSON.stringify(previousFields[field]),
-  );
+  const changedFields = listChangedFields(previousFields, newFields);
   const hasGroupChanged = fieldGroup.some((field) => changedFields.includes(field));
   return hasGroupChanged ? [...new Set([...changedFields, ...fieldGroup])] : changedFields;
 }

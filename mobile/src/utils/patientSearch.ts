@@ -2,13 +2,8 @@
  * Search by name and phone. It mirrors the server's patients/search.py.
  * Folded text has no upper-case letter, so the upper-case tokens here match only each other.
  */
-import {
-  buildSearchText,
-  foldText,
-  splitSearchTerms,
-  splitWords,
-  transliterateText,
-} from './search';
+import { buildSearchText, foldText, splitSearchTerms, transliterateText } from './search';
+import { splitWords } from './text';
 
 const PHONE_TERM = /^[0-9+()./-]+$/;
 // E.164 calling codes are prefix-free: 1, 7, the two-digit codes listed here, else three digits.

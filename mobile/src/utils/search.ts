@@ -1,6 +1,8 @@
 /** Search that ignores case, accents and word order. It mirrors the server's search.py. */
 import anyAscii from 'any-ascii';
 
+import { splitWords } from './text';
+
 const MARKS_AND_FORMAT_CHARACTERS = /[\p{Mn}\p{Cf}]/gu;
 // Latin letters without a decomposition (ı, ł, ß), typographic dashes and quotes, and all digits.
 const ASCII_VARIANTS = /[\u00C0-\u02FF\u1E9E\u2010-\u201F\p{Nd}]/gu;
@@ -22,10 +24,6 @@ export function foldText(text: string): string {
 /** Return text folded and in Latin letters. */
 export function transliterateText(text: string): string {
   return foldText(anyAscii(text.normalize('NFC').replace(SYMBOLS, '')));
-}
-
-export function splitWords(text: string): string[] {
-  return text.split(/\s+/).filter(Boolean);
 }
 
 /** Return each distinct word of values, folded, in its own script and in Latin letters. */

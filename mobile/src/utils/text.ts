@@ -3,6 +3,10 @@ export function trimToNull(text: string): string | null {
   return text.trim() || null;
 }
 
+export function splitWords(text: string): string[] {
+  return text.split(/\s+/).filter(Boolean);
+}
+
 /** A check for typing errors. The server does the full validation. */
 export function isEmailAddress(text: string): boolean {
   return /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/.test(text.trim());

@@ -57,10 +57,7 @@ export function AppointmentRow({
         </>
       }
       trailing={
-        <AttachmentIndicators
-          hasNote={Boolean(appointment.note)}
-          photoCount={appointment.photo_count}
-        />
+        <AttachmentIndicators record={appointment} hasNote={Boolean(appointment.note)} />
       }
       hasChevron
       onPress={() => router.push(`/appointments/${appointment.id}`)}

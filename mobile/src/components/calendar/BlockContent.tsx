@@ -122,10 +122,7 @@ function WideContent(props: BlockContentProps): ReactNode {
           {formatTitle(appointment)}
         </Text>
         {isFullWidth && (
-          <AttachmentIndicators
-            hasNote={Boolean(note) && !showsNote}
-            photoCount={appointment.photo_count}
-          />
+          <AttachmentIndicators record={appointment} hasNote={Boolean(note) && !showsNote} />
         )}
         {isFullWidth && syncStatus && <SyncBadge status={syncStatus} />}
       </XStack>

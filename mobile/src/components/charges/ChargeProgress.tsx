@@ -3,7 +3,6 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AttachmentIndicators } from '@/components/common/AttachmentIndicators';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
@@ -21,6 +20,8 @@ const WRAPPING_LINE = {
 
 export interface ChargeProgressProps {
   charge: Charge;
+  /** Shown after the label. */
+  indicators?: ReactNode;
 }
 
 function BalanceBadge({ charge }: ChargeProgressProps): ReactNode {
@@ -38,7 +39,7 @@ function BalanceBadge({ charge }: ChargeProgressProps): ReactNode {
   );
 }
 
-export function ChargeProgress({ charge }: ChargeProgressProps): ReactNode {
+export function ChargeProgress({ charge, indicators }: ChargeProgressProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const paidAmount = toMinorUnits(charge.paid_amount);
@@ -51,7 +52,7 @@ export function ChargeProgress({ charge }: ChargeProgressProps): ReactNode {
           <Text weight="semibold" style={{ flexShrink: 1 }}>
             {charge.label}
           </Text>
-          <AttachmentIndicators hasNote={Boolean(charge.note)} photoCount={charge.photo_count} />
+          {indicators}
         </XStack>
         <BalanceBadge charge={charge} />
       </XStack>

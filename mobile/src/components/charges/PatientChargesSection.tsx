@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AttachmentIndicators } from '@/components/common/AttachmentIndicators';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
@@ -14,13 +15,9 @@ import { ChargeProgress } from './ChargeProgress';
 
 export interface PatientChargesSectionProps {
   patientId: string;
-  patientName: string;
 }
 
-export function PatientChargesSection({
-  patientId,
-  patientName,
-}: PatientChargesSectionProps): ReactNode {
+export function PatientChargesSection({ patientId }: PatientChargesSectionProps): ReactNode {
   const { t } = useTranslation();
   const { isReadOnly } = useMe();
   const charges = usePatientCharges(patientId);
@@ -30,11 +27,12 @@ export function PatientChargesSection({
         <Touchable
           key={charge.id}
           padding="lg"
-          onPress={() =>
-            router.push({ pathname: `/charges/${charge.id}`, params: { patientName } })
-          }
+          onPress={() => router.navigate(`/charges/${charge.id}`)}
         >
-          <ChargeProgress charge={charge} />
+          <ChargeProgress
+            charge={charge}
+            indicators={<AttachmentIndicators record={charge} hasNote={Boolean(charge.note)} />}
+          />
         </Touchable>
       ))}
       <YStack paddingVertical={2}>

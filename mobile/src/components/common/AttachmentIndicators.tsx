@@ -5,18 +5,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/ui/Icon';
+import { useQueuedPhotoCount } from '@/hooks/useUploads';
 
 export interface AttachmentIndicatorsProps {
+  record: { id: string; photo_count: number };
   hasNote: boolean;
-  photoCount: number;
 }
 
-/** The small icons on a list row whose record has a note or photos. */
-export function AttachmentIndicators({
-  hasNote,
-  photoCount,
-}: AttachmentIndicatorsProps): ReactNode {
+/** The small icons on a list row whose record has a note or photos, queued ones included. */
+export function AttachmentIndicators({ record, hasNote }: AttachmentIndicatorsProps): ReactNode {
   const { t } = useTranslation();
+  const photoCount = record.photo_count + useQueuedPhotoCount(record.id);
   const labels = [
     hasNote && t('common.hasNote'),
     photoCount > 0 && t('common.photoCount', { count: photoCount }),

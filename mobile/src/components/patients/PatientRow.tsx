@@ -9,7 +9,6 @@ import { ROW_LAYOUT } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Patient } from '@/hooks/usePatients';
-import { useQueuedPhotoCount } from '@/hooks/useUploads';
 import { getCountryName } from '@/i18n/countries';
 import { useFormat } from '@/i18n/useFormat';
 import { formatPhone } from '@/utils/phone';
@@ -21,7 +20,6 @@ export interface PatientRowProps {
 
 export function PatientRow({ patient, onSelect }: PatientRowProps): ReactNode {
   const { locale } = useFormat();
-  const queuedPhotoCount = useQueuedPhotoCount(patient.id);
   const { country, phone, syncStatus } = patient;
   const details = [country && getCountryName(country, locale), phone && formatPhone(phone)]
     .filter(Boolean)
@@ -35,8 +33,8 @@ export function PatientRow({ patient, onSelect }: PatientRowProps): ReactNode {
             {patient.full_name}
           </Text>
           <AttachmentIndicators
+            record={patient}
             hasNote={Boolean(patient.clinical_notes || patient.areNotesOmitted)}
-            photoCount={patient.photo_count + queuedPhotoCount}
           />
         </XStack>
         {syncStatus && <SyncBadge status={syncStatus} />}

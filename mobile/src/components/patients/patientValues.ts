@@ -4,8 +4,7 @@ import type { ClinicDate } from '@/utils/clinicTime';
 import { listChangedFields, pickFields } from '@/utils/objects';
 import { splitNameAndPhone } from '@/utils/patientSearch';
 import { formatPhone, normalizePhone } from '@/utils/phone';
-import { splitWords } from '@/utils/search';
-import { trimToNull } from '@/utils/text';
+import { splitWords, trimToNull } from '@/utils/text';
 
 export interface PatientValues {
   full_name: string;

@@ -60,10 +60,7 @@ export function TransactionRow({ transaction, groupedBy }: TransactionRowProps):
               <Icon icon={Lock} color="textSecondary" size={13} />
             </YStack>
           )}
-          <AttachmentIndicators
-            hasNote={Boolean(transaction.note)}
-            photoCount={transaction.photo_count}
-          />
+          <AttachmentIndicators record={transaction} hasNote={Boolean(transaction.note)} />
         </XStack>
         {syncStatus ? (
           <SyncBadge status={syncStatus} />

@@ -57,7 +57,7 @@ export default function PatientCardScreen(): ReactNode {
         <ReadOnlyBanner />
         <PatientHeader patient={patient} />
         <PatientActions patient={patient} />
-        <PatientChargesSection patientId={id} patientName={patient.full_name} />
+        <PatientChargesSection patientId={id} />
         <PatientPhotosSection patientId={id} />
         <ClinicalNotesSection patient={patient} query={query} />
         <PatientAppointmentsSection patientId={id} patientName={patient.full_name} />
