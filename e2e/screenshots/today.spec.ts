@@ -1,9 +1,11 @@
 import { getButton, getVisibleText } from '../support/app';
 import { expireTrial } from '../support/database';
 import { goOffline } from '../support/network';
+import { GRANTED, setNotifierState } from '../support/notifier';
 import { test } from '../support/screenshots';
 
 test('a working day', async ({ page, t, openApp, captureScreen }) => {
+  await setNotifierState(page, { permission: GRANTED });
   await openApp();
   await getButton(page, t('common.seeAll')).waitFor();
   await captureScreen('today');

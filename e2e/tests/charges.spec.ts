@@ -61,7 +61,7 @@ test('a deposit in pounds and cash in euros settle a charge, and a refund reopen
   await expect.poll(() => admin.listItems('/charges')).toMatchObject([{ balance: '200.00' }]);
 });
 
-test('a charge is added offline and an earlier deposit is applied to it', async ({
+test('a charge is added offline and an earlier deposit is applied from the card', async ({
   page,
   admin,
 }) => {
@@ -79,11 +79,32 @@ test('a charge is added offline and an earlier deposit is applied to it', async 
   await goOffline(page);
 
   await addChargeFromShortcut(page);
-  await getButton(page, /Agreed €3,000/).click();
   await getButton(page, 'Apply an earlier payment').click();
   await getButton(page, /^€600/).click();
 
   await expect(getVisibleText(page, '€2,400 left to pay')).toBeVisible();
   await goOnline(page);
   await expect.poll(() => admin.listItems('/charges')).toMatchObject([{ balance: '2400.00' }]);
+});
+
+test('a clinic without charges sees only the button that adds one', async ({ page, admin }) => {
+  const chargeTexts = getVisibleText(page, /agreed|balance|left to pay|owe|earlier payment/i);
+  const patient = await admin.createRecord('/patients', { full_name: 'Jonas Weber' });
+  await admin.createTransaction({ patient_id: patient.id });
+  await signIn(page, admin);
+
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  await getVisibleText(page, 'Cash').waitFor();
+  await expect(chargeTexts).toHaveCount(0);
+
+  await page.getByRole('tab', { name: 'Patients' }).click();
+  await getButton(page, /^Jonas Weber/).waitFor();
+  await expect(chargeTexts).toHaveCount(0);
+
+  await getButton(page, /^Jonas Weber/).click();
+  await expect(chargeTexts).toHaveText(['Add agreed price']);
+
+  await getButton(page, 'Payment').click();
+  await getButton(page, 'Remove patient').waitFor();
+  await expect(chargeTexts).toHaveCount(0);
 });

@@ -1,3 +1,5 @@
+import * as en from '@/i18n/locales/en';
+
 import { generateEmail } from '../support/apiClient';
 import { enterMailedCode, getButton, getVisibleText, pressDigits, signIn } from '../support/app';
 import { expect, test } from '../support/fixtures';
@@ -15,6 +17,23 @@ test('a newly registered clinic has 14 trial days and an empty Today', async ({ 
 
   await expect(getVisibleText(page, 'Free trial · 14 days left')).toBeVisible();
   await expect(getVisibleText(page, 'Nothing recorded yet')).toBeVisible();
+});
+
+test('every list of a new clinic has an empty state', async ({ page, admin }) => {
+  const expectedTexts = {
+    '/patients': en.patients.empty.title,
+    '/calendar': new RegExp(en.appointments.calendar.empty),
+    '/reports': en.reports.empty.title,
+    '/transactions': en.transactions.empty.title,
+    '/shortcuts': en.shortcuts.empty.title,
+    '/recurring-rules': en.recurringRules.empty.title,
+  };
+  await signIn(page, admin);
+
+  for (const [path, expectedText] of Object.entries(expectedTexts)) {
+    await page.goto(path);
+    await expect(getVisibleText(page, expectedText).first()).toBeVisible();
+  }
 });
 
 test('each currency is totalled on its own', async ({ page, admin }) => {

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { listCharges } from '@/api/generated/api';
@@ -9,6 +9,8 @@ import { fetchSnapshot, type Snapshot } from '@/sync/snapshot';
 import { applyPayments, hasBalanceDue } from '@/utils/chargeBalances';
 
 import { useEntityMutations, useOverlay } from './useMutationQueue';
+
+const OPEN_CHARGES: ListChargesParams = { balance_due: true };
 
 export type Charge = Overlaid<ChargeRead>;
 
@@ -30,12 +32,16 @@ export function useQueuedPayments(charges: Charge[], requestedAt = 0): Charge[] 
   }, [charges, mutations, requestedAt]);
 }
 
-function useChargeList(params: ListChargesParams, patientId?: string): ChargeList {
-  const query = useQuery({
-    queryKey: ['charges', 'list', params],
+function buildQueryOptions(params: ListChargesParams) {
+  return queryOptions({
+    queryKey: ['charges', 'list', params] as const,
     queryFn: () =>
       fetchSnapshot(() => fetchAllPages((page) => listCharges({ ...params, ...page }))),
   });
+}
+
+function useChargeList(params: ListChargesParams, patientId?: string): ChargeList {
+  const query = useQuery(buildQueryOptions(params));
   const rows = useOverlay('charge', query.data);
   const charges = useMemo(
     () => excludeDeleting(rows).filter((charge) => !patientId || charge.patient_id === patientId),
@@ -46,8 +52,14 @@ function useChargeList(params: ListChargesParams, patientId?: string): ChargeLis
 
 /** The clinic's charges with a balance due, from one cached list. patientId narrows the result. */
 export function useOpenCharges(patientId?: string): Charge[] {
-  const { charges } = useChargeList({ balance_due: true }, patientId);
+  const { charges } = useChargeList(OPEN_CHARGES, patientId);
   return useMemo(() => charges.filter(hasBalanceDue), [charges]);
+}
+
+/** Keeps the clinic's list of open charges loaded and current while the caller is mounted. */
+export function useOpenChargesSubscription(): { isLoaded: boolean } {
+  const { data } = useQuery({ ...buildQueryOptions(OPEN_CHARGES), select: Boolean });
+  return { isLoaded: data === true };
 }
 
 export function useDebtorIds(): Set<string> {
@@ -58,7 +70,7 @@ export function useDebtorIds(): Set<string> {
 /** All of a patient's charges. Where the clinic's list of open charges is newer, it wins. */
 export function usePatientCharges(patientId: string): Charge[] {
   const all = useChargeList({ patient_id: patientId }, patientId);
-  const open = useChargeList({ balance_due: true }, patientId);
+  const open = useChargeList(OPEN_CHARGES, patientId);
   if ((all.query.data?.requestedAt ?? 0) >= (open.query.data?.requestedAt ?? 0)) {
     return all.charges;
   }

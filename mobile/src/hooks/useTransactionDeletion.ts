@@ -4,11 +4,10 @@ import { restoreTransaction } from '@/api/generated/api';
 import type { TransactionRead } from '@/api/generated/api.schemas';
 import { useFormat } from '@/i18n/useFormat';
 import { playSuccessHaptic } from '@/services/haptics';
-import { requestConfirmation } from '@/stores/confirmation';
 import { showToast } from '@/stores/toast';
-import { enqueueDelete } from '@/sync/mutationQueue';
 import { toMinorUnits } from '@/utils/money';
 
+import { confirmAndEnqueueDelete } from './confirmDeletion';
 import { useCanWriteOnline } from './useIsOnline';
 import { showErrorToast, useOnlineWrite } from './useOnlineWrite';
 
@@ -17,25 +16,13 @@ export function useDeleteTransaction(): (transaction: TransactionRead) => Promis
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
 
-  return async (transaction) => {
+  return (transaction) => {
     const amount = formatMoney(toMinorUnits(transaction.amount), transaction.currency);
-    const isConfirmed = await requestConfirmation({
+    return confirmAndEnqueueDelete('transaction', transaction, {
       title: t(`transactions.delete.title.${transaction.type}`, { amount }),
       message: t('transactions.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      successMessage: t('transactions.delete.done'),
     });
-    if (!isConfirmed) {
-      return false;
-    }
-    try {
-      await enqueueDelete('transaction', transaction);
-    } catch (error) {
-      showErrorToast(error);
-      return false;
-    }
-    showToast({ message: t('transactions.delete.done') });
-    return true;
   };
 }
 

@@ -1,4 +1,3 @@
-import { PortalProvider } from '@tamagui/portal';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -8,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '@/api/queryClient';
 import { AppLockGate } from '@/components/security/AppLockGate';
 import { ConfirmationHost } from '@/components/ui/ConfirmationHost';
+import { SheetProvider } from '@/components/ui/SheetProvider';
 
 import { ThemeProvider } from './ThemeProvider';
 
@@ -23,10 +23,10 @@ export function AppProviders({ children }: AppProvidersProps): ReactNode {
           <QueryClientProvider client={queryClient}>
             <ThemeProvider>
               <AppLockGate>
-                <PortalProvider shouldAddRootHost>
+                <SheetProvider>
                   {children}
                   <ConfirmationHost />
-                </PortalProvider>
+                </SheetProvider>
               </AppLockGate>
             </ThemeProvider>
           </QueryClientProvider>

@@ -49,6 +49,13 @@ export function hasBalanceDue(charge: ChargeRead): boolean {
   return toMinorUnits(charge.balance) > 0;
 }
 
+/** Whether an unapplied payment may be the charge's deposit, or was made from its shortcut. */
+export function isLikelyPaymentOf(charge: ChargeRead, payment: TransactionRead): boolean {
+  const mayBeDeposit = Object.keys(charge.payments).length === 0;
+  const hasSameShortcut = charge.shortcut_id !== null && charge.shortcut_id === payment.shortcut_id;
+  return hasBalanceDue(charge) && (mayBeDeposit || hasSameShortcut);
+}
+
 /** Sum what is due per currency. One charge's overpayment does not offset another charge. */
 export function sumBalancesDue(charges: ChargeRead[]): CurrencyBalance[] {
   return CURRENCIES.map((currency) => ({

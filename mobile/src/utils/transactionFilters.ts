@@ -7,7 +7,8 @@ import {
   TransactionType,
 } from '@/api/generated/api.schemas';
 
-import { type ClinicDate, toClinicDate, toEpochMs } from './clinicTime';
+import { type ClinicDate, toClinicDate } from './clinicTime';
+import { isClinicDate } from './dateRanges';
 import { type MinorUnits, toMinorUnits } from './money';
 import { buildSearchText, splitSearchTerms } from './search';
 
@@ -30,9 +31,7 @@ const EQUALITY_FILTERS = [
 ] as const;
 
 function parseDate(text = ''): ClinicDate | undefined {
-  const epochMs = toEpochMs(text);
-  const isValid = !Number.isNaN(epochMs) && new Date(epochMs).toISOString().slice(0, 10) === text;
-  return isValid ? text : undefined;
+  return isClinicDate(text) ? text : undefined;
 }
 
 /** Convert a route's parameters, except q. An invalid date or enum value is ignored. */

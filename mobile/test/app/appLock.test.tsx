@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { getServices } from '@/services/registry';
@@ -7,7 +7,7 @@ import { showToast } from '@/stores/toast';
 import { saveLockTimeout } from '@/sync/appLock';
 
 import { simulateTimeInBackground } from '../support/appState';
-import { pressButton, pressButtons } from '../support/interactions';
+import { pressButton, pressButtons, pressSwitch } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { startTestSession, stopApp } from '../support/session';
 
@@ -26,7 +26,7 @@ async function lockApp() {
 }
 
 async function turnOnLockSwitch() {
-  await fireEvent(await screen.findByLabelText('App lock'), 'valueChange', true);
+  await pressSwitch(/^App lock/);
 }
 
 it('hides the app switcher preview while the lock is off', async () => {

@@ -1,13 +1,13 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import type { NotificationPreferencesRead, NotificationRead } from '@/api/generated/api.schemas';
 import { errors } from '@/i18n/locales/en/errors';
 
 import { buildError, server } from '../fakes/server';
 import { buildTransaction } from '../support/builders';
-import { pressButton } from '../support/interactions';
+import { pressButton, pressSwitch } from '../support/interactions';
 import {
   buildTransactionNotification,
   flushPendingWork,
@@ -23,16 +23,6 @@ const DENIED_TITLE = 'Notifications are off on this phone';
 
 let notifications: NotificationRead[];
 let preferences: NotificationPreferencesRead;
-
-// Testing Library's role queries and toBeChecked do not recognize Android's native switch.
-function findReminderSwitch() {
-  return screen.findByLabelText('Appointment reminders');
-}
-
-async function isReminderSwitchOn() {
-  const { props } = await findReminderSwitch();
-  return Platform.OS === 'android' ? props.on : props.value;
-}
 
 beforeEach(() => {
   notifications = serveNotifications();
@@ -107,7 +97,7 @@ describe('the preferences screen', () => {
     server.me.clinic.status = 'read_only';
     await renderApp('/notification-preferences');
 
-    await fireEvent(await findReminderSwitch(), 'valueChange', false);
+    await pressSwitch(/^Appointment reminders/);
 
     await waitFor(() => expect(preferences.reminders).toBe(false));
   });
@@ -118,10 +108,10 @@ describe('the preferences screen', () => {
     );
     await renderApp('/notification-preferences');
 
-    await fireEvent(await findReminderSwitch(), 'valueChange', false);
+    await pressSwitch(/^Appointment reminders/);
 
     await screen.findByText(errors.codes.database_unavailable);
-    expect(await isReminderSwitchOn()).toBe(true);
+    expect(screen.getByRole('switch', { name: /^Appointment reminders/ })).toBeChecked();
   });
 
   it('links to Settings when the permission is denied', async () => {

@@ -1,9 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { RecurringRuleRead, RulePreview } from '@/api/generated/api.schemas';
 
 import { server } from '../fakes/server';
-import { pressButton, pressButtons } from '../support/interactions';
+import { pressButton, pressButtons, pressSwitch } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { buildRule } from '../support/reportBuilders';
 
@@ -84,7 +84,7 @@ it('pauses a rule by changing only active', async () => {
   getRules().add(buildRule({ id: 'rent' }));
   await renderApp('/recurring-rules/rent/edit');
 
-  await fireEvent(await screen.findByLabelText('Pause'), 'valueChange', true);
+  await pressSwitch(/^Pause/);
   await pressButton('Save');
 
   await waitFor(() =>

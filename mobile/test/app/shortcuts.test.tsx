@@ -47,8 +47,9 @@ describe('a new shortcut', () => {
     await renderApp('/shortcuts/new');
     await enterLabel(' Airport pickup ');
     await selectOptions('Expense', '€ EUR', 'Card');
-    await pressButtons(/^Amount:/, '4', 'Decimal point', '5', 'Icon and colour');
+    await pressButtons(/^Amount:/, '4', 'Decimal point', '5', 'Done', 'Icon and colour');
     await selectOptions('Plane', 'Teal');
+    await pressButton('Done');
 
     await pressButton('Save');
 

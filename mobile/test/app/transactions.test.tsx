@@ -10,10 +10,6 @@ import { buildTransaction } from '../support/builders';
 import { pressButton, pressButtons } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('../fakes/swipeable'),
-);
-
 const YESTERDAY = '2027-01-21T11:20:00Z';
 
 function queryButton(name: string | RegExp) {

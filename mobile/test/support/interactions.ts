@@ -9,3 +9,7 @@ export async function pressButtons(...names: (string | RegExp)[]) {
     await pressButton(name);
   }
 }
+
+export async function pressSwitch(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('switch', { name }));
+}

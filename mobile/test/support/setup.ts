@@ -21,6 +21,9 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('../fakes/swipeable'),
+);
 jest.mock('expo-crypto', () => jest.requireActual('../fakes/expoCrypto'));
 jest.mock('socket.io-client', () => jest.requireActual('../fakes/socket'));
 

@@ -1,4 +1,4 @@
-import { applyPayments, sumBalancesDue } from '@/utils/chargeBalances';
+import { applyPayments, isLikelyPaymentOf, sumBalancesDue } from '@/utils/chargeBalances';
 
 import { buildTransaction } from '../support/builders';
 import { buildCharge } from '../support/charges';
@@ -16,6 +16,18 @@ it.each([
   const payment = buildTransaction({ charge_id: charge.id, ...fields });
 
   expect(applyPayments(charge, [payment]).balance).toBe(expectedBalance);
+});
+
+it.each([
+  ['any payment before the first applied one', { payments: {} }, null, true],
+  ['a payment from the same shortcut', { shortcut_id: 'surgery' }, 'surgery', true],
+  ['a payment from another shortcut', { shortcut_id: 'surgery' }, 'care-kit', false],
+  ['a payment without a shortcut', { shortcut_id: null }, null, false],
+  ['a payment after settlement', { shortcut_id: 'surgery', balance: '0.00' }, 'surgery', false],
+])('decides whether to suggest %s', (_name, chargeFields, shortcutId, expected) => {
+  const payment = buildTransaction({ shortcut_id: shortcutId });
+
+  expect(isLikelyPaymentOf({ ...charge, ...chargeFields }, payment)).toBe(expected);
 });
 
 it('sums balances per currency, without offsetting an overpayment', () => {

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ConflictSheet } from '@/components/sync/ConflictSheet';
+import { useOpenChargesSubscription } from '@/hooks/useCharges';
 import { useMe } from '@/hooks/useMe';
 import { useNotificationTaps } from '@/hooks/useNotifications';
 
@@ -26,6 +27,8 @@ function isFormRoute(routeName: string): boolean {
 export default function AppLayout(): ReactNode {
   const { isAdmin } = useMe();
   useNotificationTaps();
+  // Quick Entry offers a patient's charges at once, offline too.
+  useOpenChargesSubscription();
   // Forms slide up but are not native modals, which would cover the sheets and the toast.
   return (
     <>

@@ -46,7 +46,7 @@ export default function SignInScreen(): ReactNode {
           aria-label={t('auth.register.title')}
           minHeight="touchTarget"
           alignItems="center"
-          onPress={() => router.push('/register')}
+          onPress={() => router.navigate('/register')}
         >
           <Text color="textSecondary" align="center">
             {t('auth.newHere')}{' '}

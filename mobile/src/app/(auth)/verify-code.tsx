@@ -3,10 +3,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorResponse } from '@/api/errors';
+import type { ClinicChoice } from '@/api/generated/api.schemas';
 import { AuthStep } from '@/components/auth/AuthStep';
 import { ClinicChoiceList } from '@/components/auth/ClinicChoiceList';
 import { CodeForm } from '@/components/auth/CodeForm';
-import { type RegistrationDetails, useCodeSignIn } from '@/hooks/useAuth';
+import { type CodeAttempt, type RegistrationDetails, useCodeSignIn } from '@/hooks/useAuth';
 
 export default function VerifyCodeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -16,14 +17,22 @@ export default function VerifyCodeScreen(): ReactNode {
     : undefined;
   const signIn = useCodeSignIn(params.email, registration);
   const [code, setCode] = useState('');
-  const clinics = getErrorResponse(signIn.error)?.clinics;
+  const [clinics, setClinics] = useState<ClinicChoice[] | null>(null);
+
+  /** A failure without a list of clinics returns to the code form, which shows it. */
+  function submitAttempt(attempt: CodeAttempt): void {
+    signIn.mutate(attempt, {
+      onError: (error) => setClinics(getErrorResponse(error)?.clinics ?? null),
+    });
+  }
 
   if (clinics) {
     return (
       <AuthStep title={t('auth.clinicChoice.title')} message={t('auth.clinicChoice.message')}>
         <ClinicChoiceList
           clinics={clinics}
-          onSelect={(clinicId) => signIn.mutate({ code, clinic_id: clinicId })}
+          disabled={signIn.isPending}
+          onSelect={(clinicId) => submitAttempt({ code, clinic_id: clinicId })}
         />
       </AuthStep>
     );
@@ -38,7 +47,7 @@ export default function VerifyCodeScreen(): ReactNode {
         code={code}
         onChange={setCode}
         submitLabel={t(registration ? 'auth.register.submit' : 'auth.code.submit')}
-        onSubmit={(enteredCode) => signIn.mutate({ code: enteredCode })}
+        onSubmit={(enteredCode) => submitAttempt({ code: enteredCode })}
         submission={signIn}
       />
     </AuthStep>

@@ -9,7 +9,7 @@ import { MemberAvatar } from '@/components/common/MemberAvatar';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Circle } from '@/components/ui/IconCircle';
-import { ROW_LAYOUT } from '@/components/ui/Row';
+import { ROW_LAYOUT, ROW_TEXT_INSET } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useClinicTime } from '@/hooks/useClinicTime';
@@ -22,8 +22,6 @@ import { describeAction, getActorName, listRecordDetails } from './describeEvent
 import { getEventAppearance, getRecordPath } from './eventRecords';
 
 const LAYOUT = { ...ROW_LAYOUT, alignItems: 'flex-start' } as const;
-// The row's padding, the avatar and the gap after it.
-const TEXT_INSET = 68;
 
 export interface ActivityRowProps {
   event: ActivityEventRead;
@@ -54,7 +52,7 @@ function RestoreChip({ transactionId }: { transactionId: string }): ReactNode {
   const { t } = useTranslation();
   const { startRestore, canRestore, isRestoring } = useRestoreTransaction(transactionId);
   return (
-    <XStack marginTop={-8} paddingLeft={TEXT_INSET} paddingBottom="sm">
+    <XStack marginTop={-8} paddingLeft={ROW_TEXT_INSET} paddingBottom="sm">
       <Chip
         isSelected
         icon={Undo2}

@@ -68,7 +68,7 @@ function formatValue(
   }
 }
 
-function listChangedFields(
+function listLabeledFields(
   event: ActivityEventRead,
   t: TFunction,
 ): { name: string; label: string; hasValues: boolean }[] {
@@ -95,7 +95,7 @@ export function listValueChanges(
   const oldValues = event.old_values as EventValues;
   const newValues = event.new_values as EventValues;
   const emptyText = context.t('activity.values.none');
-  return listChangedFields(event, context.t)
+  return listLabeledFields(event, context.t)
     .filter(({ hasValues }) => hasValues)
     .map(({ name, label }) => {
       const field = name as keyof EventValues;
@@ -112,7 +112,7 @@ export function describeChanges(event: ActivityEventRead, context: DescriptionCo
   const lines = listValueChanges(event, context).map(
     ({ label, oldText, newText }) => `${label}: ${oldText} → ${newText}`,
   );
-  const fields = listChangedFields(event, context.t)
+  const fields = listLabeledFields(event, context.t)
     .filter(({ hasValues }) => !hasValues)
     .map(({ label }) => label)
     .join(', ');

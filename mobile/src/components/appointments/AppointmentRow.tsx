@@ -56,9 +56,7 @@ export function AppointmentRow({
           )}
         </>
       }
-      trailing={
-        <AttachmentIndicators record={appointment} hasNote={Boolean(appointment.note)} />
-      }
+      trailing={<AttachmentIndicators record={appointment} hasNote={Boolean(appointment.note)} />}
       hasChevron
       onPress={() => router.push(`/appointments/${appointment.id}`)}
     />

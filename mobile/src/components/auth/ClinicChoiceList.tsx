@@ -8,10 +8,15 @@ import { Row } from '@/components/ui/Row';
 
 export interface ClinicChoiceListProps {
   clinics: ClinicChoice[];
+  disabled: boolean;
   onSelect: (clinicId: string) => void;
 }
 
-export function ClinicChoiceList({ clinics, onSelect }: ClinicChoiceListProps): ReactNode {
+export function ClinicChoiceList({
+  clinics,
+  disabled,
+  onSelect,
+}: ClinicChoiceListProps): ReactNode {
   return (
     <RowGroup>
       {clinics.map(({ id, name }) => (
@@ -20,6 +25,7 @@ export function ClinicChoiceList({ clinics, onSelect }: ClinicChoiceListProps): 
           title={name}
           leading={<IconCircle icon={Hospital} tone="blue" />}
           hasChevron
+          disabled={disabled}
           onPress={() => onSelect(id)}
         />
       ))}

@@ -1,5 +1,5 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorResponse } from '@/api/errors';
@@ -7,8 +7,10 @@ import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { Button } from '@/components/ui/Button';
 import { useCodeRequest } from '@/hooks/useAuth';
 import { showToast } from '@/stores/toast';
+import { CODE_LENGTH } from '@/utils/codeInput';
 
-import { CODE_LENGTH, CodeInput } from './CodeInput';
+import { CodeInput } from './CodeInput';
+import { useCountdown } from './useCountdown';
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -35,14 +37,7 @@ export function CodeForm({
 }: CodeFormProps): ReactNode {
   const { t } = useTranslation();
   const codeRequest = useCodeRequest();
-  const [resendDelay, setResendDelay] = useState(RESEND_DELAY_SECONDS);
-
-  useEffect(() => {
-    if (resendDelay > 0) {
-      const timer = setTimeout(() => setResendDelay(resendDelay - 1), 1_000);
-      return () => clearTimeout(timer);
-    }
-  }, [resendDelay]);
+  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
 
   function handleChange(nextCode: string): void {
     if (nextCode === code || submission.isPending) {
@@ -57,7 +52,7 @@ export function CodeForm({
 
   function handleResent(): void {
     handleChange('');
-    setResendDelay(RESEND_DELAY_SECONDS);
+    restartCountdown();
     showToast({ message: t('auth.code.resent') });
   }
 
@@ -80,11 +75,11 @@ export function CodeForm({
       <Button
         variant="text"
         label={
-          resendDelay > 0
-            ? t('auth.code.resendIn', { seconds: resendDelay })
+          remainingSeconds > 0
+            ? t('auth.code.resendIn', { seconds: remainingSeconds })
             : t('auth.code.resend')
         }
-        disabled={resendDelay > 0}
+        disabled={remainingSeconds > 0}
         isLoading={codeRequest.isPending}
         onPress={() => codeRequest.mutate(email, { onSuccess: handleResent })}
       />

@@ -6,8 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { TextInput } from '@/components/ui/TextInput';
 import type { ColorName } from '@/theme/colors';
-
-export const CODE_LENGTH = 6;
+import { CODE_LENGTH, parseCodeInput } from '@/utils/codeInput';
 
 export interface CodeInputProps {
   value: string;
@@ -47,7 +46,7 @@ export function CodeInput({ value, hasError, onChange }: CodeInputProps): ReactN
       <TextInput
         aria-label={t('auth.code.label')}
         value={value}
-        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        onChangeText={(text) => onChange(parseCodeInput(text, value))}
         autoFocus
         caretHidden
         inputMode="numeric"

@@ -11,6 +11,7 @@ import { MAX_LENGTHS } from '@/api/generated/limits';
 import { CurrencyField } from '@/components/common/CurrencyField';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { Button } from '@/components/ui/Button';
+import { escapeRouteParam } from '@/components/ui/navigation';
 import { EMAIL_INPUT_PROPS, FormTextField } from '@/components/ui/TextField';
 import { type RegistrationDetails, useCodeRequest } from '@/hooks/useAuth';
 import { buildEmailRules, buildTextRules } from '@/i18n/validationRules';
@@ -32,9 +33,12 @@ export function RegistrationForm(): ReactNode {
   const codeRequest = useCodeRequest();
 
   const submitForm = handleSubmit(({ email, ...registration }) => {
-    const params = { email: email.trim(), registration: JSON.stringify(registration) };
+    const params = {
+      email: email.trim(),
+      registration: escapeRouteParam(JSON.stringify(registration)),
+    };
     codeRequest.mutate(params.email, {
-      onSuccess: () => router.push({ pathname: '/verify-code', params }),
+      onSuccess: () => router.navigate({ pathname: '/verify-code', params }),
     });
   });
 

@@ -18,7 +18,7 @@ export function SignInForm(): ReactNode {
   const submitForm = handleSubmit((values) => {
     const email = values.email.trim();
     codeRequest.mutate(email, {
-      onSuccess: () => router.push({ pathname: '/verify-code', params: { email } }),
+      onSuccess: () => router.navigate({ pathname: '/verify-code', params: { email } }),
     });
   });
 
@@ -34,7 +34,7 @@ export function SignInForm(): ReactNode {
         icon={Mail}
         autoComplete="email"
         enterKeyHint="send"
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={codeRequest.isPending ? undefined : () => submitForm()}
       />
       <ErrorBanner error={codeRequest.error} />
       <Button

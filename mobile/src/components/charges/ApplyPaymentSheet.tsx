@@ -8,17 +8,15 @@ import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { Charge } from '@/hooks/useCharges';
 import { useClinicTime } from '@/hooks/useClinicTime';
-import { useMe } from '@/hooks/useMe';
 import { showErrorToast } from '@/hooks/useOnlineWrite';
-import { usePatientTransactions } from '@/hooks/usePatientTransactions';
 import type { Transaction } from '@/hooks/useTransactions';
 import { useFormat } from '@/i18n/useFormat';
 import { showToast } from '@/stores/toast';
 import { enqueueUpdate } from '@/sync/mutationQueue';
-import { excludeDeleting } from '@/sync/overlay';
 import { toDecimalString, toMinorUnits } from '@/utils/money';
 
 import { CoverageEditor } from './CoverageEditor';
+import { useApplicablePayments } from './useApplicablePayments';
 
 export interface ApplyPaymentSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   charge: Charge;
@@ -28,13 +26,9 @@ function PaymentChooser({ charge, onClose }: ApplyPaymentSheetProps): ReactNode 
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { formatShortDate } = useClinicTime();
-  const { member, isAdmin } = useMe();
-  const { transactions, query } = usePatientTransactions(charge.patient_id);
+  const { payments, query } = useApplicablePayments(charge.patient_id);
   const [foreignPayment, setForeignPayment] = useState<Transaction | null>(null);
   const [coveredAmount, setCoveredAmount] = useState(0);
-  const candidates = excludeDeleting(transactions)
-    .filter(({ type, charge_id, admin_only }) => type === 'income' && !charge_id && !admin_only)
-    .filter(({ created_by }) => isAdmin || created_by === member.id);
 
   function formatAmount({ amount, currency }: Transaction): string {
     return formatMoney(toMinorUnits(amount), currency);
@@ -67,7 +61,7 @@ function PaymentChooser({ charge, onClose }: ApplyPaymentSheetProps): ReactNode 
       />
     );
   }
-  if (candidates.length === 0) {
+  if (payments.length === 0) {
     return query.data ? (
       <Text color="textSecondary">{t('charges.apply.empty')}</Text>
     ) : (
@@ -76,7 +70,7 @@ function PaymentChooser({ charge, onClose }: ApplyPaymentSheetProps): ReactNode 
   }
   return (
     <RowGroup backgroundColor="surfaceInset">
-      {candidates.map((payment) => (
+      {payments.map((payment) => (
         <Row
           key={payment.id}
           title={formatAmount(payment)}

@@ -13,7 +13,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/IconCircle';
-import { Row } from '@/components/ui/Row';
+import { Row, ROW_TEXT_INSET } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import type { Charge } from '@/hooks/useCharges';
@@ -24,9 +24,6 @@ import { hasBalanceDue } from '@/utils/chargeBalances';
 import { toMinorUnits } from '@/utils/money';
 
 import { ApplyPaymentSheet } from './ApplyPaymentSheet';
-
-// Aligns a badge with the title of the row above it.
-const ROW_TEXT_INSET = 68;
 
 export interface ChargePaymentsProps {
   charge: Charge;

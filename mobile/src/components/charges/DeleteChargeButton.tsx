@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { closeScreen } from '@/components/ui/navigation';
+import { confirmAndEnqueueDelete } from '@/hooks/confirmDeletion';
 import type { Charge } from '@/hooks/useCharges';
 import { useMe } from '@/hooks/useMe';
-import { showErrorToast } from '@/hooks/useOnlineWrite';
-import { requestConfirmation } from '@/stores/confirmation';
-import { enqueueDelete } from '@/sync/mutationQueue';
 
 export interface DeleteChargeButtonProps {
   charge: Charge;
@@ -17,15 +15,14 @@ export function DeleteChargeButton({ charge }: DeleteChargeButtonProps): ReactNo
   const { t } = useTranslation();
   const { isReadOnly } = useMe();
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  async function deleteAndClose(): Promise<void> {
+    const isDeleted = await confirmAndEnqueueDelete('charge', charge, {
       title: t('charges.delete.title'),
       message: t('charges.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      successMessage: t('charges.delete.done'),
     });
-    if (isConfirmed) {
-      await enqueueDelete('charge', charge).then(closeScreen, showErrorToast);
+    if (isDeleted) {
+      closeScreen();
     }
   }
 
@@ -34,7 +31,7 @@ export function DeleteChargeButton({ charge }: DeleteChargeButtonProps): ReactNo
       variant="destructiveText"
       label={t('charges.delete.action')}
       disabled={isReadOnly}
-      onPress={confirmDeletion}
+      onPress={deleteAndClose}
     />
   );
 }

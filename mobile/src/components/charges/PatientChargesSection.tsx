@@ -12,6 +12,7 @@ import { usePatientCharges } from '@/hooks/useCharges';
 import { useMe } from '@/hooks/useMe';
 
 import { ChargeProgress } from './ChargeProgress';
+import { UnappliedPaymentBanner } from './UnappliedPaymentBanner';
 
 export interface PatientChargesSectionProps {
   patientId: string;
@@ -24,16 +25,15 @@ export function PatientChargesSection({ patientId }: PatientChargesSectionProps)
   return (
     <RowGroup>
       {charges.map((charge) => (
-        <Touchable
-          key={charge.id}
-          padding="lg"
-          onPress={() => router.navigate(`/charges/${charge.id}`)}
-        >
-          <ChargeProgress
-            charge={charge}
-            indicators={<AttachmentIndicators record={charge} hasNote={Boolean(charge.note)} />}
-          />
-        </Touchable>
+        <YStack key={charge.id}>
+          <Touchable padding="lg" onPress={() => router.navigate(`/charges/${charge.id}`)}>
+            <ChargeProgress
+              charge={charge}
+              indicators={<AttachmentIndicators record={charge} hasNote={Boolean(charge.note)} />}
+            />
+          </Touchable>
+          {!isReadOnly && <UnappliedPaymentBanner charge={charge} />}
+        </YStack>
       ))}
       <YStack paddingVertical={2}>
         <Button
@@ -42,7 +42,7 @@ export function PatientChargesSection({ patientId }: PatientChargesSectionProps)
           icon={Plus}
           label={t('charges.add')}
           disabled={isReadOnly}
-          onPress={() => router.push({ pathname: '/charges/new', params: { patientId } })}
+          onPress={() => router.navigate({ pathname: '/charges/new', params: { patientId } })}
         />
       </YStack>
     </RowGroup>

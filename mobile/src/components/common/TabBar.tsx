@@ -21,10 +21,17 @@ export const TABS = [
   { name: 'more', href: '/more', icon: Ellipsis },
 ] as const;
 
-export type TabBarProps = Pick<BottomTabBarProps, 'state' | 'insets'>;
+export type TabBarProps = Pick<BottomTabBarProps, 'state' | 'emitter' | 'insets'>;
 
-export function TabBar({ state, insets }: TabBarProps): ReactNode {
+export function TabBar({ state, emitter, insets }: TabBarProps): ReactNode {
   const { t } = useTranslation();
+  const selectedRoute = state.routes[state.index];
+
+  /** useScrollToTop listens for this event. */
+  function emitTabPress(): void {
+    emitter.emit({ type: 'tabPress', target: selectedRoute.key, canPreventDefault: true });
+  }
+
   return (
     <XStack
       role="tablist"
@@ -35,14 +42,14 @@ export function TabBar({ state, insets }: TabBarProps): ReactNode {
       backgroundColor="card"
     >
       {TABS.map(({ name, href, icon }) => {
-        const isSelected = state.routes[state.index].name === name;
+        const isSelected = selectedRoute.name === name;
         const color = isSelected ? 'primary' : 'textSecondary';
         return (
           <Touchable
             key={name}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => router.navigate(href)}
+            onPress={isSelected ? emitTabPress : () => router.navigate(href)}
             flex={1}
             minHeight="tabBar"
             alignItems="center"

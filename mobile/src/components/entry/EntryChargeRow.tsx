@@ -2,23 +2,54 @@ import { XStack, YStack } from '@tamagui/stacks';
 import CircleIcon from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { TransactionType } from '@/api/generated/api.schemas';
 import { Chip } from '@/components/ui/Chip';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import type { Charge } from '@/hooks/useCharges';
 import { useFormat } from '@/i18n/useFormat';
 import { createAmountInput, getInputTotal } from '@/utils/amountInput';
 import { type MinorUnits, toMinorUnits } from '@/utils/money';
 
-import { type EntryFieldProps, getChargeValues, NO_CHARGE, setEntryValues } from './entryValues';
+import {
+  type EntryFieldProps,
+  getChargeOperation,
+  getChargeValues,
+  NO_CHARGE,
+  setEntryValues,
+} from './entryValues';
 
-export interface EntryChargeRowProps extends EntryFieldProps {
+interface RemainderTextProps extends EntryFieldProps {
   charge: Charge;
-  type: TransactionType;
   remainder: MinorUnits;
+}
+
+/** What is left of the selected charge, or by how much the entered amount exceeds it. */
+function RemainderText({ form: { control }, charge, remainder }: RemainderTextProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const [input, currency, appliedAmount] = useWatch({
+    control,
+    name: ['amount', 'currency', 'applied_amount'],
+  });
+  const excess = (currency === charge.currency ? getInputTotal(input) : appliedAmount) - remainder;
+  return excess > 0 ? (
+    <Text variant="caption" weight="medium" color="amber">
+      {t('charges.entry.excess', { amount: formatMoney(excess, charge.currency) })}
+    </Text>
+  ) : (
+    <Text variant="caption" color="textSecondary">
+      {t('charges.leftToPay', { amount: formatMoney(remainder, charge.currency) })}
+    </Text>
+  );
+}
+
+export interface EntryChargeRowProps extends RemainderTextProps {
+  type: TransactionType;
   isSelected: boolean;
   disabled: boolean;
 }
@@ -39,11 +70,18 @@ export function EntryChargeRow({
     charge.currency,
   );
 
-  function toggleCharge(): void {
-    setEntryValues(
-      form,
-      isSelected ? { ...NO_CHARGE, isChargeChosen: true } : getChargeValues(charge),
-    );
+  /** An empty operation and the currency of an empty amount are taken from the charge. */
+  function selectCharge(): void {
+    const values = form.getValues();
+    setEntryValues(form, {
+      ...getChargeValues(charge),
+      ...(values.operation_label.trim() === '' && getChargeOperation(charge)),
+      ...(getInputTotal(values.amount) === 0 && { currency: charge.currency }),
+    });
+  }
+
+  function deselectCharge(): void {
+    setEntryValues(form, { ...NO_CHARGE, isChargeChosen: true });
   }
 
   /** An amount already typed in another currency stays, and counts as the remainder. */
@@ -68,7 +106,13 @@ export function EntryChargeRow({
           title={t(type === 'income' ? 'charges.entry.payment' : 'charges.entry.refund', {
             label: charge.label,
           })}
-          subtitle={t(hasRemainder ? 'charges.leftToPay' : 'charges.paid', { amount })}
+          subtitle={
+            isSelected && hasRemainder ? (
+              <RemainderText form={form} charge={charge} remainder={remainder} />
+            ) : (
+              t(hasRemainder ? 'charges.leftToPay' : 'charges.paid', { amount })
+            )
+          }
           leading={
             <IconCircle
               icon={isSelected ? CircleCheck : CircleIcon}
@@ -77,7 +121,7 @@ export function EntryChargeRow({
             />
           }
           disabled={disabled}
-          onPress={toggleCharge}
+          onPress={isSelected ? deselectCharge : selectCharge}
         />
       </YStack>
       {isSelected && hasRemainder && (

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { useWatch } from 'react-hook-form';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/Card';
@@ -9,7 +9,7 @@ import { toMinorUnits } from '@/utils/money';
 
 import { EntryChargeRow } from './EntryChargeRow';
 import { EntryCoverageRow } from './EntryCoverageRow';
-import { type EntryFieldProps } from './entryValues';
+import type { EntryFieldProps, EntryValues } from './entryValues';
 
 export interface EntryChargesProps extends EntryFieldProps {
   transactionId: string;
@@ -21,7 +21,10 @@ export interface EntryChargesProps extends EntryFieldProps {
  * Keep the form's charge equal to suggestedCharge until the user chooses one. Another shortcut thus
  * takes the payment off the charge again.
  */
-function useChargeSuggestion({ form }: EntryFieldProps, suggestedCharge: Charge | undefined): void {
+function useChargeSuggestion(
+  form: UseFormReturn<EntryValues>,
+  suggestedCharge: Charge | undefined,
+): void {
   const { id = null, currency = null } = suggestedCharge ?? {};
   useEffect(() => {
     if (!form.getValues('isChargeChosen') && form.getValues('charge_id') !== id) {
@@ -38,9 +41,9 @@ function PatientCharges({
   onLayout,
   patientId,
 }: EntryChargesProps & { patientId: string }): ReactNode {
-  const [type, currency, shortcutId, chargeId, isAdminOnly] = useWatch({
+  const [type, currency, shortcutId, chargeId, chargeCurrency, isAdminOnly] = useWatch({
     control: form.control,
-    name: ['type', 'currency', 'shortcut_id', 'charge_id', 'admin_only'],
+    name: ['type', 'currency', 'shortcut_id', 'charge_id', 'chargeCurrency', 'admin_only'],
   });
   const charges = usePatientCharges(patientId);
   const payable = charges.filter((charge) => getBalanceWithout(charge, transactionId) > 0);
@@ -52,7 +55,7 @@ function PatientCharges({
   const selected = charges.find(({ id }) => id === chargeId);
   const canSuggest = type === 'income' && !isAdminOnly && shortcutId !== null;
   useChargeSuggestion(
-    { form },
+    form,
     payable.find((charge) => canSuggest && charge.shortcut_id === shortcutId),
   );
 
@@ -64,7 +67,8 @@ function PatientCharges({
     }
   }, [form, selectedCurrency]);
 
-  if (offered.length === 0) {
+  const needsCoverage = chargeCurrency !== null && chargeCurrency !== currency;
+  if (offered.length === 0 && !needsCoverage) {
     return null;
   }
   return (
@@ -81,9 +85,7 @@ function PatientCharges({
             disabled={isAdminOnly}
           />
         ))}
-        {selected && selected.currency !== currency && (
-          <EntryCoverageRow form={form} chargeCurrency={selected.currency} />
-        )}
+        {needsCoverage && <EntryCoverageRow form={form} chargeCurrency={chargeCurrency} />}
       </RowGroup>
     </View>
   );

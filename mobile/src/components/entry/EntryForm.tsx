@@ -1,5 +1,5 @@
 import { YStack } from '@tamagui/stacks';
-import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
+import { type ComponentRef, type ReactNode, useRef } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -18,7 +18,6 @@ import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useMe } from '@/hooks/useMe';
 import type { EditableTransactionFields } from '@/hooks/useTransactionWrites';
 import { useQueuedPhotoCount } from '@/hooks/useUploads';
-import { hideToast } from '@/stores/toast';
 import { enqueuePhotos } from '@/sync/uploadQueue';
 import { space } from '@/theme/metrics';
 import { applyKey, type KeypadKey } from '@/utils/amountInput';
@@ -32,7 +31,7 @@ import { EntryPatientRow } from './EntryPatientRow';
 import { EntryPaymentChip } from './EntryPaymentChip';
 import { EntryShortcuts } from './EntryShortcuts';
 import { EntryTimeChip } from './EntryTimeChip';
-import { type EntryValues, toTransactionFields } from './entryValues';
+import { type EntryValues, setEntryValues, toTransactionFields } from './entryValues';
 
 export interface EntryFormProps {
   transactionId: string;
@@ -60,9 +59,6 @@ export function EntryForm({
     await enqueuePhotos({ type: 'transaction', id: transactionId }, values.photos);
   });
 
-  // The previous entry's Undo button would lie over the keypad.
-  useEffect(hideToast, []);
-
   function handleKeyPress(key: KeypadKey): void {
     form.setValue('amount', applyKey(form.getValues('amount'), key), { shouldDirty: true });
   }
@@ -77,7 +73,10 @@ export function EntryForm({
             control={form.control}
             name="type"
             render={({ field }) => (
-              <TransactionTypeControl value={field.value} onChange={field.onChange} />
+              <TransactionTypeControl
+                value={field.value}
+                onChange={(type) => setEntryValues(form, { type })}
+              />
             )}
           />
         }

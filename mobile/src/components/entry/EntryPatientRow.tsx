@@ -12,36 +12,51 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Row';
-import { useOpenCharges } from '@/hooks/useCharges';
+import { useOpenCharges, useOpenChargesSubscription } from '@/hooks/useCharges';
 import { useFormat } from '@/i18n/useFormat';
 import { sumBalancesDue } from '@/utils/chargeBalances';
 
-import { type EntryFieldProps, NO_CHARGE, setEntryValues } from './entryValues';
+import { type EntryFieldProps, setEntryValues } from './entryValues';
+
+interface ChosenPatientRowProps {
+  patientId: string;
+  name: string;
+  onPress: () => void;
+}
+
+function ChosenPatientRow({ patientId, name, onPress }: ChosenPatientRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const { isLoaded } = useOpenChargesSubscription();
+  const amountDue = sumBalancesDue(useOpenCharges(patientId))
+    .map(({ balance, currency }) => formatMoney(balance, currency))
+    .join(', ');
+  const fallbackSubtitle = t(isLoaded ? 'common.patient' : 'entry.patient.balanceNotLoaded');
+  return (
+    <Row
+      title={name}
+      subtitle={amountDue ? t('charges.leftToPay', { amount: amountDue }) : fallbackSubtitle}
+      leading={<Avatar name={name} size={36} />}
+      onPress={onPress}
+    />
+  );
+}
 
 export function EntryPatientRow({ form }: EntryFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney } = useFormat();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [patientId, patientName] = useWatch({
     control: form.control,
     name: ['patient_id', 'patient_name'],
   });
-  const balances = sumBalancesDue(
-    useOpenCharges().filter((charge) => charge.patient_id === patientId),
-  );
-  const amountDue = balances
-    .map(({ balance, currency }) => formatMoney(balance, currency))
-    .join(', ');
 
   function setPatient(id: string | null, name: string | null): void {
-    if (id !== patientId) {
-      setEntryValues(form, { ...NO_CHARGE, patient_id: id, patient_name: name });
-    }
+    setEntryValues(form, { patient_id: id, patient_name: name });
   }
 
   return (
     <>
-      {patientName === null ? (
+      {patientId === null ? (
         <Row
           title={t('entry.patient.choose')}
           subtitle={t('entry.patient.optional')}
@@ -52,12 +67,9 @@ export function EntryPatientRow({ form }: EntryFieldProps): ReactNode {
       ) : (
         <XStack alignItems="center" paddingRight={3}>
           <YStack flex={1}>
-            <Row
-              title={patientName}
-              subtitle={
-                amountDue ? t('charges.leftToPay', { amount: amountDue }) : t('common.patient')
-              }
-              leading={<Avatar name={patientName} size={36} />}
+            <ChosenPatientRow
+              patientId={patientId}
+              name={patientName ?? t('common.patient')}
               onPress={() => setIsPickerOpen(true)}
             />
           </YStack>

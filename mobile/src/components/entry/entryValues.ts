@@ -10,7 +10,7 @@ import type { EditableTransactionFields } from '@/hooks/useTransactionWrites';
 import type { PhotoDraft } from '@/sync/upload';
 import { type AmountInput, createAmountInput, getInputTotal } from '@/utils/amountInput';
 import { type MinorUnits, toDecimalString, toMinorUnits } from '@/utils/money';
-import { pickFields } from '@/utils/objects';
+import { listChangedFields, pickFields } from '@/utils/objects';
 import { trimToNull } from '@/utils/text';
 
 export interface EntryValues extends Omit<
@@ -80,6 +80,10 @@ export function getChargeValues(charge: ChargeRead): Partial<EntryValues> {
   };
 }
 
+export function getChargeOperation(charge: ChargeRead): Partial<EntryValues> {
+  return { operation_label: charge.label, shortcut_id: charge.shortcut_id };
+}
+
 export function needsAppliedAmount({ charge_id, chargeCurrency, currency }: EntryValues): boolean {
   return charge_id !== null && chargeCurrency !== currency;
 }
@@ -112,12 +116,15 @@ export function toTransactionFields(values: EntryValues): EditableTransactionFie
   };
 }
 
+/** Another type or patient takes the transaction off its charge. */
 export function setEntryValues(
   form: UseFormReturn<EntryValues>,
   values: Partial<EntryValues>,
 ): void {
+  const changedFields = listChangedFields(form.getValues(), values);
+  const leavesCharge = changedFields.includes('type') || changedFields.includes('patient_id');
   form.clearErrors();
-  for (const [name, value] of Object.entries(values)) {
+  for (const [name, value] of Object.entries({ ...(leavesCharge && NO_CHARGE), ...values })) {
     form.setValue(name as keyof EntryValues, value, {
       shouldDirty: true,
       shouldValidate: name === 'occurred_at',

@@ -1,5 +1,5 @@
 import { XStack, YStack } from '@tamagui/stacks';
-import type { ReactNode } from 'react';
+import { type ComponentRef, type ReactNode, useRef } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
 import type { ShortcutRead } from '@/api/generated/api.schemas';
@@ -10,36 +10,53 @@ import { splitIntoChunks } from '@/utils/arrays';
 import { ShortcutTile } from './ShortcutTile';
 
 const COLUMN_COUNT = 3;
-const PAGE_SIZE = 2 * COLUMN_COUNT;
 const MIN_TILE_WIDTH = 100;
 
 export interface ShortcutGridProps {
   shortcuts: ShortcutRead[];
+  rowCount?: number;
+  /** The grid opens with this shortcut in view. */
   selectedId?: string | null;
   disabled?: boolean;
   onSelect: (shortcut: ShortcutRead) => void;
 }
 
-/** Two rows of three. More shortcuts scroll sideways, and the next page shows at the edge. */
+/** Pages of three columns. They scroll sideways, and the next page shows at the edge. */
 export function ShortcutGrid({
   shortcuts,
+  rowCount = 2,
   selectedId,
   disabled,
   onSelect,
 }: ShortcutGridProps): ReactNode {
+  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const { width, fontScale } = useWindowDimensions();
-  const pages = splitIntoChunks(shortcuts, PAGE_SIZE);
+  const pageSize = rowCount * COLUMN_COUNT;
+  const pages = splitIntoChunks(shortcuts, pageSize);
   const availableWidth = width - 2 * space.lg - (pages.length > 1 ? space.lg : 0);
   const tileWidth = Math.max(
     (availableWidth + space.sm) / COLUMN_COUNT - space.sm,
     MIN_TILE_WIDTH * fontScale,
   );
+  const columnWidth = tileWidth + space.sm;
+
+  function scrollToSelection(): void {
+    const index = shortcuts.findIndex(({ id }) => id === selectedId);
+    const columnIndex = Math.floor(index / pageSize) * COLUMN_COUNT + (index % COLUMN_COUNT);
+    if (space.lg + (columnIndex + 1) * columnWidth > width) {
+      scrollView.current?.scrollTo({ x: (columnIndex - 1) * columnWidth, animated: false });
+    }
+  }
+
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       decelerationRate="fast"
-      snapToInterval={tileWidth + space.sm}
+      snapToInterval={columnWidth}
+      onContentSizeChange={scrollToSelection}
       style={{ flexGrow: 0, marginHorizontal: -space.lg }}
       contentContainerStyle={{ gap: space.sm, paddingHorizontal: space.lg }}
     >
@@ -50,6 +67,7 @@ export function ShortcutGrid({
               {row.map((shortcut) => (
                 <Touchable
                   key={shortcut.id}
+                  aria-selected={shortcut.id === selectedId}
                   width={tileWidth}
                   disabled={disabled}
                   onPress={() => onSelect(shortcut)}

@@ -79,7 +79,9 @@ export function RejectedMutationCard({ mutation }: MutationRowProps): ReactNode 
                   variant="secondary"
                   label={t('common.edit')}
                   disabled={isReadOnly}
-                  onPress={() => router.push(`${ENTITY_CONFIGS[entity].path}/${record.id}/edit`)}
+                  onPress={() =>
+                    router.navigate(`${ENTITY_CONFIGS[entity].path}/${record.id}/edit`)
+                  }
                 />
               )}
               <Button

@@ -10,7 +10,7 @@ import { useUnsentMutations } from '@/hooks/useMutationQueue';
 import { useUnsentUploads } from '@/hooks/useUploads';
 
 function openUnsentEntries(): void {
-  router.push('/unsent');
+  router.navigate('/unsent');
 }
 
 /** The offline banner above cached content. It also reports rejected entries. */

@@ -50,6 +50,7 @@ export function useRecordText(): RecordText {
         t('common.amount'),
         (record) => formatMoney(toMinorUnits(record.amount), record.currency),
       ],
+      currency: [t('common.currency'), (record) => record.currency],
       occurred_at: [t('entry.time.title'), (record) => formatTimestamp(record.occurred_at)],
       payment_method: [
         t('common.paymentMethod'),

@@ -17,7 +17,7 @@ export function LatestTransactions(): ReactNode {
   return (
     <Section
       title={t('today.latest')}
-      action={{ label: t('common.seeAll'), onPress: () => router.push('/transactions') }}
+      action={{ label: t('common.seeAll'), onPress: () => router.navigate('/transactions') }}
     >
       <RowGroup>
         {transactions.map((transaction) => (

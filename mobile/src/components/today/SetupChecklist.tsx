@@ -47,7 +47,7 @@ export function SetupChecklist(): ReactNode {
             subtitleLineCount={0}
             leading={<IconCircle icon={icon} tone={tone} />}
             hasChevron
-            onPress={() => router.push(href)}
+            onPress={() => router.navigate(href)}
           />
         ))}
       </RowGroup>

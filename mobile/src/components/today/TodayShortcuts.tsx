@@ -18,7 +18,9 @@ export function TodayShortcuts(): ReactNode {
     <Section
       title={t('today.shortcuts')}
       action={
-        isAdmin ? { label: t('common.edit'), onPress: () => router.push('/shortcuts') } : undefined
+        isAdmin
+          ? { label: t('common.edit'), onPress: () => router.navigate('/shortcuts') }
+          : undefined
       }
     >
       <ShortcutGrid

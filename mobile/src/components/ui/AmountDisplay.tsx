@@ -34,6 +34,7 @@ export function AmountDisplay({
     ...input.addends.map((addend) => formatMoney(addend, currency)),
     input.currentTerm ? typedTerm : '',
   ];
+  const amountText = isSum ? formatMoney(total, currency) : typedTerm;
   return (
     <YStack flex={1}>
       {isSum && (
@@ -47,9 +48,15 @@ export function AmountDisplay({
           {terms.join(' + ')}
         </Text>
       )}
-      <YStack role="status" aria-label={t('common.amount')} aria-live="polite">
+      <YStack
+        accessible
+        role="status"
+        aria-label={t('common.amount')}
+        aria-valuetext={amountText}
+        aria-live="polite"
+      >
         <FittedText variant="display" align="right" color={total > 0 ? color : 'textSecondary'}>
-          {isSum ? formatMoney(total, currency) : typedTerm}
+          {amountText}
         </FittedText>
       </YStack>
       {error !== undefined && (

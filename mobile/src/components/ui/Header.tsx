@@ -1,8 +1,10 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { hideToast } from '@/stores/toast';
 
 import { IconButton } from './IconButton';
 import { closeScreen } from './navigation';
@@ -49,6 +51,14 @@ export interface StackHeaderProps {
 
 export function StackHeader({ title, isForm = false, actions }: StackHeaderProps): ReactNode {
   const { t } = useTranslation();
+
+  // The previous screen's toast would cover a field or the keypad.
+  useEffect(() => {
+    if (isForm) {
+      hideToast();
+    }
+  }, [isForm]);
+
   return (
     <XStack alignItems="center" gap="md" paddingHorizontal="lg" paddingTop="sm" paddingBottom="md">
       <IconButton

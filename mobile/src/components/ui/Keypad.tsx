@@ -15,7 +15,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const COMPACT_WINDOW_HEIGHT = 700;
+const COMPACT_WINDOW_HEIGHT = 830;
 const KEY_LAYOUT = {
   alignItems: 'center',
   justifyContent: 'center',

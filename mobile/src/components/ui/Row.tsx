@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
 import type { ColorName } from '@/theme/colors';
+import { space } from '@/theme/metrics';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -16,6 +17,9 @@ export const ROW_LAYOUT = {
   paddingHorizontal: 'lg',
   paddingVertical: 11,
 } as const;
+
+/** The offset of a row's text: its padding, a 40-point icon and the gap after it. */
+export const ROW_TEXT_INSET = space.lg + 40 + space.md;
 
 export interface RowProps extends Pick<
   TouchableProps,

@@ -1,5 +1,6 @@
 import { YStack } from '@tamagui/stacks';
-import type { ReactNode } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { type ComponentRef, type ReactNode, useRef } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -43,8 +44,11 @@ export function ScreenScrollView({
   hasFloatingButton,
   children,
 }: ScreenScrollViewProps): ReactNode {
+  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  useScrollToTop(scrollView);
   return (
     <ScrollView
+      ref={scrollView}
       keyboardShouldPersistTaps="handled"
       onScroll={onScroll}
       scrollEventThrottle={50}

@@ -1,9 +1,10 @@
 import { Sheet as TamaguiSheet } from '@tamagui/sheet';
 import { XStack, YStack } from '@tamagui/stacks';
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/theme/metrics';
 
 import { IconButton } from './IconButton';
+import { useSheetStackEntry } from './SheetProvider';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -21,25 +23,29 @@ export interface SheetProps {
   icon?: ReactNode;
   /** Fills the screen's height and does not scroll, for content that has its own list. */
   isFullHeight?: boolean;
+  /** False while a task runs: the user then cannot close the sheet in any way. */
+  isDismissible?: boolean;
   /** Rendered in a portal: it can use the stores and `router`, but no context of the screen. */
   children: ReactNode;
 }
 
 function SheetContent({
-  isOpen,
+  isTopmost,
   title,
   icon,
   isFullHeight,
+  isDismissible = true,
   onClose,
   children,
-}: SheetProps): ReactNode {
+}: SheetProps & { isTopmost: boolean }): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const maxHeight = useWindowDimensions().height - insets.top - space.lg;
   return (
     <YStack
-      aria-hidden={!isOpen}
+      aria-hidden={!isTopmost}
+      onAccessibilityEscape={isDismissible ? onClose : undefined}
       maxHeight={maxHeight}
       height={isFullHeight ? maxHeight : undefined}
       paddingBottom={Math.max(keyboardHeight, insets.bottom)}
@@ -55,6 +61,7 @@ function SheetContent({
               icon={X}
               label={t('common.close')}
               backgroundColor="surfaceInset"
+              disabled={!isDismissible}
               onPress={onClose}
             />
           )}
@@ -76,7 +83,10 @@ function SheetContent({
 }
 
 export function Sheet(props: SheetProps): ReactNode {
-  const { isOpen, onClose, title, isFullHeight } = props;
+  const { onClose, title, isFullHeight, isDismissible = true } = props;
+  // A notification or a link can open another screen, which the portal would cover.
+  const isOpen = useIsFocused() && props.isOpen;
+  const { isTopmost } = useSheetStackEntry(isOpen);
   const transition = useReducedMotion() ? 'instant' : 'quick';
   // Tamagui mounts the content of a sheet that was never opened, which would focus its input.
   const [hasOpened, setHasOpened] = useState(isOpen);
@@ -84,15 +94,21 @@ export function Sheet(props: SheetProps): ReactNode {
     setHasOpened(true);
   }
   const handleBackPress = useEffectEvent(() => {
-    onClose();
+    if (isDismissible) {
+      onClose();
+    }
     return true;
+  });
+  const handleOpen = useEffectEvent(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
   });
 
   useEffect(() => {
     if (isOpen) {
-      if (Keyboard.isVisible()) {
-        Keyboard.dismiss();
-      }
+      handleOpen();
       const listener = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
       return () => listener.remove();
     }
@@ -109,7 +125,8 @@ export function Sheet(props: SheetProps): ReactNode {
       onOpenChange={(shouldOpen: boolean) => !shouldOpen && onClose()}
       snapPointsMode="fit"
       dismissOnSnapToBottom
-      disableDrag={isFullHeight}
+      dismissOnOverlayPress={isDismissible}
+      disableDrag={isFullHeight || !isDismissible}
       unmountChildrenWhenHidden
       transition={transition}
     >
@@ -120,7 +137,7 @@ export function Sheet(props: SheetProps): ReactNode {
       />
       <TamaguiSheet.Container>
         <TamaguiSheet.Background backgroundColor="card" borderRadius="sheet" />
-        <SheetContent {...props} />
+        <SheetContent {...props} isTopmost={isTopmost} />
       </TamaguiSheet.Container>
     </TamaguiSheet>
   );

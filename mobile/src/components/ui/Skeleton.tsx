@@ -19,7 +19,7 @@ export interface SkeletonRowsProps {
 export function SkeletonRows({ rowCount = 5 }: SkeletonRowsProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <RowGroup role="progressbar" aria-label={t('common.loading')}>
+    <RowGroup accessible role="progressbar" aria-label={t('common.loading')}>
       {Array.from({ length: rowCount }, (_, index) => (
         <XStack key={index} {...ROW_LAYOUT}>
           <Skeleton width={40} height={40} />

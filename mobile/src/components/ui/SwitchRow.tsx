@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { Switch, View } from 'react-native';
 
 import { usePalette } from '@/theme/usePalette';
 
@@ -13,21 +13,24 @@ export interface SwitchRowProps extends Pick<
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({ value, onChange, disabled, ...props }: SwitchRowProps): ReactNode {
+/** The whole row is the control. The Switch inside it only displays value. */
+export function SwitchRow({ value, onChange, ...props }: SwitchRowProps): ReactNode {
   const palette = usePalette();
   return (
     <Row
       {...props}
+      role="switch"
+      aria-checked={value}
       subtitleLineCount={0}
+      onPress={() => onChange(!value)}
       trailing={
-        <Switch
-          aria-label={props.title}
-          value={value}
-          onValueChange={onChange}
-          disabled={disabled}
-          trackColor={{ false: palette.textSecondary, true: palette.primary }}
-          thumbColor={palette.onMedia}
-        />
+        <View aria-hidden style={{ pointerEvents: 'none' }}>
+          <Switch
+            value={value}
+            trackColor={{ false: palette.textSecondary, true: palette.primary }}
+            thumbColor={palette.onMedia}
+          />
+        </View>
       }
     />
   );

@@ -13,6 +13,11 @@ export function closeScreen(): void {
   }
 }
 
+/** useLocalSearchParams decodes a value a second time, which would corrupt "%20 indirim". */
+export function escapeRouteParam(text: string): string {
+  return text.replaceAll('%', '%25');
+}
+
 /** Open url in another app, or tell the user that none handles it. */
 export function openExternalUrl(url: string): void {
   Linking.openURL(url).catch(() =>

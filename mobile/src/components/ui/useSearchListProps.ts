@@ -1,9 +1,9 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { type Ref, useEffect, useRef } from 'react';
+import { type RefObject, useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
 export type SearchListProps<Item> = Partial<FlashListProps<Item>> & {
-  ref: Ref<FlashListRef<Item>>;
+  ref: RefObject<FlashListRef<Item> | null>;
 };
 
 /** The props of a FlashList under a search field. It scrolls to the top when filterKey changes. */

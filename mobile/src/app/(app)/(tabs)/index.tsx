@@ -38,7 +38,7 @@ export default function TodayScreen(): ReactNode {
             <IconButton
               icon={History}
               label={t('today.activityLog')}
-              onPress={() => router.push('/activity')}
+              onPress={() => router.navigate('/activity')}
             />
             <NotificationBell />
           </>

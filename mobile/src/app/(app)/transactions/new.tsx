@@ -8,6 +8,7 @@ import { EntryForm } from '@/components/entry/EntryForm';
 import {
   buildEmptyValues,
   type EntryValues,
+  getChargeOperation,
   getChargeValues,
   getShortcutValues,
 } from '@/components/entry/entryValues';
@@ -56,11 +57,10 @@ function ChargeEntryForm({
     <NewEntryForm
       prefilledValues={{
         ...getChargeValues(charge),
+        ...getChargeOperation(charge),
         type,
         amount: createAmountInput(Math.max(type === 'income' ? balance : -balance, 0)),
         currency: charge.currency,
-        operation_label: charge.label,
-        shortcut_id: charge.shortcut_id,
         patient_id: charge.patient_id,
         patient_name: patientName ?? null,
       }}

@@ -35,6 +35,7 @@ export const charges = {
   },
   delete: {
     action: 'Delete agreed price',
+    done: 'Agreed price deleted',
     title: 'Delete this agreed price?',
     message:
       'Its note and photos are deleted too. Its payments stay in the patient’s history and in the reports.',
@@ -42,6 +43,7 @@ export const charges = {
   entry: {
     payment: 'Pays for {{label}}',
     refund: 'Refund of {{label}}',
+    excess: '{{amount}} more than is left',
     fillRemainder: 'Fill in',
     fillRemainderLabel: 'Fill in the remaining {{amount}}',
     coverage: 'Counts as',

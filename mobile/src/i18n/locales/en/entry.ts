@@ -2,7 +2,12 @@ export const entry = {
   title: 'New transaction',
   noteTitle: 'Add a note',
   operation: { prompt: 'What is it for?', placeholder: 'For example, Consultation' },
-  patient: { choose: 'Choose patient', optional: 'Optional', remove: 'Remove patient' },
+  patient: {
+    choose: 'Choose patient',
+    optional: 'Optional',
+    remove: 'Remove patient',
+    balanceNotLoaded: 'Balance not loaded yet',
+  },
   time: {
     title: 'Date and time',
     now: 'Now',

@@ -69,8 +69,8 @@ export const activity = {
       delete: 'bir randevudan fotoğraf sildi',
     },
     charge: {
-      create: 'bir anlaşılan ücrete fotoğraf ekledi',
-      delete: 'bir anlaşılan ücretten fotoğraf sildi',
+      create: 'anlaşılan bir ücrete fotoğraf ekledi',
+      delete: 'anlaşılan bir ücretten fotoğraf sildi',
     },
   },
   shortcut: {
@@ -131,7 +131,7 @@ export const activity = {
     name: 'Ad',
     note: 'Not',
     occurred_at: 'Tarih',
-    operation_label: 'İşlem',
+    operation_label: 'İşlem adı',
     patient_id: 'Hasta',
     payment_method: 'Ödeme yöntemi',
     phone: 'Telefon',
@@ -145,7 +145,7 @@ export const activity = {
   },
   values: {
     none: 'Yok',
-    applied: 'İşlendi',
+    applied: 'Ücretten düşüldü',
     wholeTeam: 'Tüm ekip',
     deletedPatient: 'Silinmiş hasta',
   },

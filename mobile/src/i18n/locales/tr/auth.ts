@@ -1,12 +1,12 @@
 export const auth = {
-  tagline: 'Kliniğinizin hastaları, ödemeleri ve randevuları; tüm ekibinizle ortak.',
+  tagline: 'Kliniğinizin hastalarını, ödemelerini ve randevularını ekibinizle birlikte takip edin.',
   sendCode: 'Kod gönder',
   newHere: 'Yeni misiniz?',
   freeTrial: '14 gün ücretsiz',
   sessionEnded: 'Oturumunuz kapatıldı. Devam etmek için yeniden giriş yapın.',
   register: {
     title: 'Klinik kaydı açın',
-    message: '14 gün ücretsiz, kart gerekmez. Ekibinizi girişten sonra davet edebilirsiniz.',
+    message: '14 gün ücretsiz, kredi kartı gerekmez. Ekibinizi girişten sonra davet edebilirsiniz.',
     clinicName: 'Klinik adı',
     clinicNameRequired: 'Kliniğin adını girin.',
     adminName: 'Adınız soyadınız',
@@ -23,5 +23,8 @@ export const auth = {
     resendIn: 'Yeni kod için {{seconds}} sn',
     resent: 'Yeni kod gönderildi.',
   },
-  clinicChoice: { title: 'Klinik seçin', message: 'Adresiniz birden fazla ekipte kayıtlı.' },
+  clinicChoice: {
+    title: 'Klinik seçin',
+    message: 'E-posta adresiniz birden fazla klinikte kayıtlı.',
+  },
 };

@@ -21,34 +21,36 @@ export const charges = {
     addedBy: 'Ekleyen',
     payments: 'Ödemeler',
     noPayments: 'Henüz ödeme yok',
-    noPaymentsHint: 'Ödeme alın ya da daha önce alınan kaporayı işleyin.',
+    noPaymentsHint: 'Ödeme alın ya da daha önce kaydedilen kaporayı ücretten düşün.',
     covers: 'Ücretten düşülen: {{amount}}',
     refunds: 'Ücrete geri eklenen: {{amount}}',
     recordPayment: 'Ödeme al',
     recordRefund: 'İade kaydet',
-    applyPayment: 'Önceki bir ödemeyi işle',
+    applyPayment: 'Önceki ödemeyi ücretten düş',
   },
   apply: {
     empty:
-      'Bu hastanın işleyebileceğiniz başka ödemesi yok. Asistanlar yalnızca kendi kaydettikleri ödemeleri işleyebilir.',
-    applied: 'Ödeme işlendi',
+      'Bu hastanın ücretten düşülebilecek başka ödemesi yok. Asistanlar yalnızca kendi kaydettikleri ödemeleri düşebilir.',
+    applied: 'Ödeme ücretten düşüldü',
   },
   delete: {
     action: 'Anlaşılan ücreti sil',
+    done: 'Anlaşılan ücret silindi',
     title: 'Anlaşılan ücret silinsin mi?',
     message: 'Notu ve fotoğrafları da silinir. Ödemeleri hastanın geçmişinde ve raporlarda kalır.',
   },
   entry: {
     payment: '{{label}} ödemesi',
     refund: '{{label}} iadesi',
+    excess: 'Kalandan {{amount}} fazla',
     fillRemainder: 'Kalanı yaz',
     fillRemainderLabel: 'Kalanı yaz: {{amount}}',
     coverage: 'Karşılığı',
     coverageTitle: '{{currency}} karşılığı ne kadar?',
     coverageHint:
-      '{{amount}} tutarının anlaşılan ücretteki karşılığını girin. Vezne kur çevirisi yapmaz.',
+      '{{amount}} tutarının anlaşılan ücretteki karşılığını girin. Vezne kur hesabı yapmaz.',
     coverageRequired: 'Bu tutarın {{currency}} karşılığını girin.',
     adminOnlyConflict:
-      'Anlaşılan ücrete işlenen ödeme gizlenemez; asistanlar bakiyeyi yanlış görür.',
+      'Anlaşılan ücretten düşülen ödeme gizlenemez; asistanlar kalan tutarı yanlış görür.',
   },
 };

@@ -9,7 +9,7 @@ export const sync = {
   rejectedCount_one: '{{count}} kayıt kontrolünüzü bekliyor',
   rejectedCount_other: '{{count}} kayıt kontrolünüzü bekliyor',
   unsent: {
-    title: 'Gönderilmeyen kayıtlar',
+    title: 'Gönderilmemiş kayıtlar',
     rejected: 'Kontrolünüzü bekliyor',
     pending: 'Eşitleme bekliyor',
     offlineMessage: 'Kayıtlar bu telefonda saklanır ve bağlantı gelince sırayla gönderilir.',
@@ -19,8 +19,8 @@ export const sync = {
     },
     review: 'İncele',
     discard: 'Sil',
-    discardTitle: 'Bu kayıt silinsin mi?',
-    discardMessage: 'Yalnızca bu telefonda olduğu için geri getirilemez.',
+    discardTitle: 'Girdikleriniz gönderilmeden silinsin mi?',
+    discardMessage: 'Yalnızca bu telefonda bekleyen değişiklik silinir ve geri getirilemez.',
   },
   mutations: {
     transaction: { create: 'Yeni işlem', update: 'İşlem düzenlendi', delete: 'İşlem silindi' },
@@ -44,11 +44,11 @@ export const sync = {
     message: 'Gönderilmesi için kaydı giren kişinin yeniden giriş yapması gerekir.',
   },
   conflict: {
-    title: 'Bunu başkası da değiştirdi',
+    title: 'Bunu bir ekip arkadaşınız da değiştirdi',
     message:
       '“{{name}}” kaydı, düzenlemeniz ulaşmadan önce değiştirilmiş. Hangisinin kalacağını seçin.',
-    mine: 'Sizinki',
-    theirs: 'Arkadaşınızınki',
+    mine: 'Sizin girdiğiniz',
+    theirs: 'Onun girdiği',
     both: 'İkisi de kalsın',
     empty: 'Boş',
     submit: 'Seçileni kaydet',

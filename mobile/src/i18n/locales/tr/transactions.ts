@@ -1,6 +1,6 @@
 export const transactions = {
   title: 'İşlemler',
-  search: 'Hasta, işlem, not veya tutar',
+  search: 'Hasta, işlem adı, not, tutar',
   showAll: 'Tüm işlemleri göster',
   empty: {
     title: 'Henüz işlem yok',
@@ -41,7 +41,7 @@ export const transactions = {
   detail: {
     title: 'İşlem',
     unlabeled: 'Adsız işlem',
-    paidBy: 'Ödeme',
+    paidBy: 'Ödeme yöntemi',
     recordedBy: 'Kaydeden',
     rule: 'Düzenli işlem',
     open: 'Aç',

@@ -42,7 +42,7 @@ function ChargeDetail({ charge }: { charge: Charge }): ReactNode {
             icon={Pencil}
             label={t('common.edit')}
             disabled={isReadOnly}
-            onPress={() => router.push(`/charges/${charge.id}/edit`)}
+            onPress={() => router.navigate(`/charges/${charge.id}/edit`)}
           />
         }
       />
@@ -57,7 +57,7 @@ function ChargeDetail({ charge }: { charge: Charge }): ReactNode {
             icon={UserRound}
             label={t('common.patient')}
             value={patientName}
-            onPress={() => router.push(`/patients/${charge.patient_id}`)}
+            onPress={() => router.navigate(`/patients/${charge.patient_id}`)}
           />
           <DetailRow
             icon={CalendarDays}
