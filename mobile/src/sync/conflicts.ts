@@ -39,9 +39,19 @@ export function listConflictingGroups(mutation: Mutation): FieldGroup[] {
 
 /** Return both texts, the teammate's first, or null unless field holds two texts. */
 export function mergeTexts(mutation: Mutation, field: string): string | null {
-  const ownValues: FieldValues = { ...mutation.record };
-  const texts = [getCurrentRecord(mutation)[field], ownValues[field]];
-  return MERGEABLE_FIELDS.includes(field) && texts.every(Boolean) ? texts.join('\n\n') : null;
+  const versions: FieldValues[] = [
+    mutation.previousValues,
+    getCurrentRecord(mutation),
+    { ...mutation.record },
+  ];
+  const [baseText, currentText, ownText] = versions.map((values) => String(values[field] ?? ''));
+  if (!MERGEABLE_FIELDS.includes(field) || !currentText || !ownText) {
+    return null;
+  }
+  // If both appended to the same text, that text is kept once.
+  const hasCommonStart = currentText.startsWith(baseText) && ownText.startsWith(baseText);
+  const addition = ownText.slice(baseText.length);
+  return `${currentText}\n\n${hasCommonStart && /^\s/.test(addition) ? addition.trim() : ownText}`;
 }
 
 /**

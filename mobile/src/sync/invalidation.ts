@@ -17,7 +17,7 @@ const AFFECTED_ROOTS = {
   appointment: ['appointments', 'photos', 'patients'],
   charge: ['charges', 'patients', 'transactions'],
   photo: ['photos', 'transactions', 'patients', 'appointments', 'charges'],
-  shortcut: ['shortcuts'],
+  shortcut: ['shortcuts', 'transactions', 'charges'],
   recurring_rule: ['recurringRules', 'transactions', 'reports'],
   member: ['members', 'me'],
   profile: ['members', 'me'],

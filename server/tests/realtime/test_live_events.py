@@ -1,12 +1,11 @@
 import asyncio
-import time
 
 import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
 
 from tests.factories import create_appointment, create_shortcut, create_transaction
 from tests.live_server import EVENT_TIMEOUT_SECONDS, connect_socket, run_worker
-from vezne.auth.tokens import AccessClaims, decode_token, encode_token
+from vezne.auth.tokens import AccessClaims, decode_token
 
 LISTEN_CONNECTIONS = (
     "FROM pg_stat_activity"
@@ -83,11 +82,13 @@ async def test_ending_a_members_sessions_closes_the_socket(
     assert await assistant_socket.wait_for_event("disconnect") == "server disconnect"
 
 
-async def test_socket_closes_when_its_token_expires(worker_url, admin_client, resources):
+async def test_socket_closes_when_its_token_expires(
+    worker_url, admin_client, resources, time_machine
+):
     claims = decode_token(resources.secret_key, admin_client.tokens["access_token"], AccessClaims)
-    claims.exp = int(time.time()) + 3
+    time_machine.move_to(claims.exp - 1, tick=False)
 
-    async with connect_socket(worker_url, encode_token(resources.secret_key, claims)) as recorder:
+    async with connect_socket(worker_url, admin_client.tokens["access_token"]) as recorder:
         assert await recorder.wait_for_event("disconnect") == "server disconnect"
 
 

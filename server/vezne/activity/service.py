@@ -4,6 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_jsonable_python
+from sqlalchemy import bindparam, func, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vezne.activity.models import Action, ActivityEvent, Entity
@@ -13,7 +14,7 @@ from vezne.members.models import Member
 from vezne.patients.models import Patient
 from vezne.photos.models import Photo, PhotoOwnerType
 from vezne.realtime.schemas import ActivityMessage
-from vezne.realtime.service import publish_messages
+from vezne.realtime.service import CHANNEL
 
 # The fields whose values an event stores. Of any other field it stores only the name, because
 # events cannot be erased: no person's name, contact detail or clinical text may be listed here.
@@ -42,6 +43,10 @@ LOGGED_FIELDS = {
 }
 
 ADMIN_ONLY_ENTITIES = (Entity.RECURRING_RULE, Entity.EXPORT)
+
+EVENTS_TABLE = ActivityEvent.metadata.tables[ActivityEvent.__tablename__]
+# One statement without an ORM flush, because every write runs it.
+INSERT_AND_PUBLISH = insert(EVENTS_TABLE).returning(func.pg_notify(CHANNEL, bindparam("payload")))
 
 
 def get_patient_id(record: ClinicRecord | Clinic) -> UUID | None:
@@ -82,7 +87,6 @@ async def store_event(
     db_session: AsyncSession, event: ActivityEvent, *, admin_only: bool = False
 ) -> None:
     """Insert event and publish its live event, to administrators alone if admin_only is set."""
-    db_session.add(event)
     message = ActivityMessage(
         clinic_id=event.clinic_id,
         admin_only=admin_only or event.entity in ADMIN_ONLY_ENTITIES,
@@ -90,7 +94,8 @@ async def store_event(
         entity=event.entity,
         entity_id=event.entity_id,
     )
-    await publish_messages(db_session, message)
+    values = {name: value for name, value in vars(event).items() if name in EVENTS_TABLE.c}
+    await db_session.execute(INSERT_AND_PUBLISH, values | {"payload": message.model_dump_json()})
 
 
 async def record_activity(
