@@ -14,6 +14,7 @@ from vezne.errors import (
     InternalError,
     InvalidInputError,
     ReplayedRequestError,
+    StorageUnavailableError,
     UnavailableError,
 )
 
@@ -36,7 +37,9 @@ def convert_validation_error(error: RequestValidationError) -> InvalidInputError
 
 def convert_exception(error: Exception) -> HTTPException:
     if isinstance(error, HTTPException):
-        return error
+        # FastAPI answers 400 if it cannot write an upload to its temporary file.
+        is_spool_failure = error.status_code == 400 and isinstance(error.__cause__, OSError)
+        return StorageUnavailableError() if is_spool_failure else error
     if isinstance(error, RequestValidationError):
         return convert_validation_error(error)
     if is_connection_error(error):

@@ -109,5 +109,12 @@ class UnavailableError(ApiError):
     default_code = ErrorCode.DATABASE_UNAVAILABLE
 
 
+class StorageUnavailableError(UnavailableError):
+    def __init__(self) -> None:
+        super().__init__(
+            "The server's storage is full or not writable.", ErrorCode.STORAGE_UNAVAILABLE
+        )
+
+
 class ReplayedRequestError(Exception):
     """The request's Idempotency-Key is already recorded. The response is 204."""

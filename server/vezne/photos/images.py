@@ -9,7 +9,7 @@ from typing import BinaryIO
 
 from PIL import ExifTags, Image, ImageOps
 
-from vezne.errors import ErrorCode, InvalidInputError
+from vezne.errors import ErrorCode, InvalidInputError, StorageUnavailableError
 
 MAX_PIXEL_COUNT = 25_000_000
 # The memory that resampling needs grows with an edge's length, whatever the pixel count.
@@ -101,6 +101,9 @@ async def transcode_upload(file: BinaryIO) -> EncodedPhoto:
     except Image.DecompressionBombError as error:
         raise build_size_error(MAX_PIXEL_COUNT) from error
     except (OSError, SyntaxError, ValueError, struct.error) as error:
+        # Pillow's own OSErrors have no errno. One that has is from the upload's temporary file.
+        if isinstance(error, OSError) and error.errno is not None:
+            raise StorageUnavailableError from error
         raise InvalidInputError(
             "file is not a complete JPEG or PNG image.", ErrorCode.INVALID_IMAGE, field="file"
         ) from error

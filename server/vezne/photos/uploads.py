@@ -21,8 +21,8 @@ from vezne.errors import (
     ErrorCode,
     InvalidInputError,
     ReplayedRequestError,
+    StorageUnavailableError,
     TooLargeError,
-    UnavailableError,
 )
 from vezne.members.models import Member
 from vezne.photos.images import EncodedPhoto, transcode_upload
@@ -73,9 +73,7 @@ async def write_files(storage: PhotoStorage, clinic_id: UUID, encoded_photo: Enc
         return await asyncio.to_thread(storage.write_photo, clinic_id, encoded_photo)
     except OSError as error:
         logger.exception("Writing a photo of clinic %s failed", clinic_id)
-        raise UnavailableError(
-            "The photo storage is full or not writable.", ErrorCode.STORAGE_UNAVAILABLE
-        ) from error
+        raise StorageUnavailableError from error
 
 
 async def create_photo(
