@@ -23,7 +23,7 @@ test('as an assistant', async ({ page, t, assistant, openApp, captureScreen }) =
   await getVisibleText(page, /, Türkiye$/).waitFor();
   await captureScreen('clinic-assistant');
 
-  await getButton(page, t('common.back')).click();
+  await getButton(page, t('common.close')).click();
   await goOffline(page);
   await getButton(page, /^Elif Demir/).click();
   await page.getByRole('textbox').fill('Elif Nur Demir Karahasanoğlu Yıldırım');

@@ -49,7 +49,7 @@ test('a teammate’s transaction updates the open report', async ({ page, admin,
 
   await assistant.createTransaction({ currency: 'EUR', amount: '150.00' });
 
-  await expect(getButton(page, 'Elif Demir 1 transaction +€150')).toBeVisible();
+  await expect(getButton(page, 'Elif Demir +€150 1 transaction')).toBeVisible();
 });
 
 test('an operation opens only its own transactions', async ({ page, admin }) => {

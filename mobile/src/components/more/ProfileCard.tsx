@@ -15,6 +15,7 @@ export function ProfileCard(): ReactNode {
       <Row
         title={member.name}
         subtitle={`${t(`common.roles.${member.role}`)} · ${clinic.name}`}
+        subtitleLineCount={2}
         leading={<Avatar name={member.name} size={48} />}
         hasChevron
         onPress={() => router.navigate('/profile')}

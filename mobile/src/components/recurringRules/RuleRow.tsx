@@ -13,6 +13,7 @@ import { IconCircle } from '@/components/ui/IconCircle';
 import { ROW_LAYOUT } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { WrappingLine } from '@/components/ui/WrappingLine';
 import { useClinicTime } from '@/hooks/useClinicTime';
 import { useFormat } from '@/i18n/useFormat';
 import type { ClinicDate } from '@/utils/clinicTime';
@@ -26,9 +27,6 @@ const STATUS_ICONS = {
   paused: { icon: Pause, tone: 'amber' },
   ended: { icon: CalendarCheck, tone: 'slate' },
 } as const;
-
-// The second item moves to its own line if both do not fit.
-const LINE_LAYOUT = { flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 'sm' } as const;
 
 export interface RuleRowProps {
   rule: RecurringRuleRead;
@@ -60,7 +58,7 @@ export function RuleRow({ rule, status }: RuleRowProps): ReactNode {
     <Touchable {...ROW_LAYOUT} onPress={() => router.navigate(`/recurring-rules/${rule.id}/edit`)}>
       <IconCircle {...STATUS_ICONS[status]} />
       <YStack flex={1} gap={1}>
-        <XStack {...LINE_LAYOUT}>
+        <WrappingLine>
           <XStack alignItems="center" gap="xs" flexShrink={1}>
             <Text weight="medium" numberOfLines={2} style={{ flexShrink: 1 }}>
               {rule.label}
@@ -78,15 +76,15 @@ export function RuleRow({ rule, status }: RuleRowProps): ReactNode {
           >
             {formatMoney(getSignedAmount(rule), rule.currency, { showPlusSign: true })}
           </Text>
-        </XStack>
-        <XStack {...LINE_LAYOUT}>
+        </WrappingLine>
+        <WrappingLine>
           <Text variant="caption" color="textSecondary">
             {formatSchedule(rule)}
           </Text>
           <Text variant="caption" color="textSecondary">
             {describeProgress()}
           </Text>
-        </XStack>
+        </WrappingLine>
       </YStack>
     </Touchable>
   );

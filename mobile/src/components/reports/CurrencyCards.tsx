@@ -15,7 +15,7 @@ import { toMinorUnits } from '@/utils/money';
 const GAP = 6;
 const BORDER_WIDTH = 2;
 // With less room per character, an amount would shrink until it is hard to read.
-const MIN_CHARACTER_WIDTH = 6.5;
+const MIN_CHARACTER_WIDTH = 8;
 
 export interface CurrencyCardsProps {
   reports: CurrencyReport[];

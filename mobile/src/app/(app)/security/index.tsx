@@ -26,8 +26,9 @@ export default function SecurityScreen(): ReactNode {
     <Screen>
       <StackHeader title={t('security.title')} />
       <ScreenScrollView onRefresh={invalidateAllQueries}>
-        <ConnectionRequiredBanner />
         <AppLockSettings />
+        {/* Below the app lock, which works offline. */}
+        <ConnectionRequiredBanner />
         <PasskeyList />
         <DeviceList />
         <LabeledGroup label={t('security.data.heading')}>

@@ -45,15 +45,15 @@ export default function PrivacyScreen(): ReactNode {
         />
         <RowGroup>
           {TOPICS.map(({ name, icon, tone }) => (
-            <XStack key={name} gap="md" padding="lg">
-              <IconCircle icon={icon} tone={tone} />
-              <YStack flex={1} gap={2}>
-                <Text role="heading" weight="semibold">
+            <YStack key={name} gap="sm" padding="lg">
+              <XStack alignItems="center" gap="md">
+                <IconCircle icon={icon} tone={tone} size={32} />
+                <Text flex={1} role="heading" weight="semibold">
                   {t(`security.privacy.${name}.title`)}
                 </Text>
-                <Text color="textSecondary">{t(`security.privacy.${name}.text`)}</Text>
-              </YStack>
-            </XStack>
+              </XStack>
+              <Text color="textSecondary">{t(`security.privacy.${name}.text`)}</Text>
+            </YStack>
           ))}
         </RowGroup>
         {supportEmail !== null && (

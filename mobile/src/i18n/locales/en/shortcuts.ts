@@ -20,7 +20,7 @@ export const shortcuts = {
   labelRequired: 'Enter a name for the shortcut.',
   amountHint: 'It only prefills new entries. Past transactions never change.',
   preview: 'Preview',
-  previewHint: 'How your team sees it',
+  previewHint: 'As seen on Today',
   appearance: 'Icon and colour',
   icon: 'Icon',
   color: 'Colour',
