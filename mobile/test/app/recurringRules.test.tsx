@@ -53,6 +53,16 @@ it('saves a monthly expense from today, for administrators only, by default', as
   );
 });
 
+it('ends on the list when a rule is added from Today', async () => {
+  await renderApp('/');
+  await pressButton(/^Set up rent and salaries/);
+  await fillRequiredFields();
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'Add rule' })).toBeOnTheScreen();
+});
+
 it('takes the weekday of a weekly rule from its start date', async () => {
   await renderApp('/recurring-rules/new');
 

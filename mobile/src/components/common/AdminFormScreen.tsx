@@ -17,6 +17,8 @@ export interface AdminFormScreenProps<Values extends FieldValues> {
   title: string;
   /** Defaults to "Save". */
   submitLabel?: string;
+  /** Stays visible above the submit button. */
+  submitNotice?: ReactNode;
   /** Closes the form without asking about unsaved changes. */
   isDeleted?: boolean;
   /** The form stays open if this rejects or resolves to false. */
@@ -31,6 +33,7 @@ export function AdminFormScreen<Values extends FieldValues>({
   form,
   title,
   submitLabel,
+  submitNotice,
   isDeleted = false,
   onSave,
   onSaved,
@@ -44,12 +47,15 @@ export function AdminFormScreen<Values extends FieldValues>({
       <StackHeader isForm title={title} />
       <FormScrollView
         footer={
-          <Button
-            label={submitLabel ?? t('common.save')}
-            disabled={!canWrite}
-            isLoading={isSaving}
-            onPress={submitForm}
-          />
+          <>
+            {submitNotice}
+            <Button
+              label={submitLabel ?? t('common.save')}
+              disabled={!canWrite}
+              isLoading={isSaving}
+              onPress={submitForm}
+            />
+          </>
         }
       >
         <AdminWriteBanner />

@@ -9,12 +9,13 @@ import { TransactionTemplateFields } from '@/components/common/TransactionTempla
 import { RowGroup } from '@/components/ui/Card';
 import type { EditableRuleFields } from '@/hooks/useRecurringRuleWrites';
 
+import { DueCountNotice } from './DueCountNotice';
 import { ScheduleFields } from './ScheduleFields';
 import { StoredRuleActions } from './StoredRuleActions';
 
 export interface RuleFormProps extends Pick<
   AdminFormScreenProps<EditableRuleFields>,
-  'isDeleted' | 'onSave'
+  'isDeleted' | 'onSave' | 'onSaved'
 > {
   /** Set when a stored rule is edited. */
   ruleId?: string;
@@ -26,9 +27,9 @@ export interface RuleFormProps extends Pick<
 export function RuleForm({
   ruleId,
   initialFields,
-  isDeleted,
   onSave,
   children,
+  ...screenProps
 }: RuleFormProps): ReactNode {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: initialFields });
@@ -37,9 +38,10 @@ export function RuleForm({
   const isStored = ruleId !== undefined;
   return (
     <AdminFormScreen
+      {...screenProps}
       form={form}
       title={t(isStored ? 'recurringRules.editTitle' : 'recurringRules.newTitle')}
-      isDeleted={isDeleted}
+      submitNotice={<DueCountNotice control={control} ruleId={ruleId} />}
       onSave={(fields) => onSave({ ...fields, label: fields.label.trim() })}
     >
       {isStored && <StoredRuleActions control={control} ruleId={ruleId} />}

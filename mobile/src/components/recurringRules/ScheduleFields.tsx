@@ -1,6 +1,6 @@
 import { YStack } from '@tamagui/stacks';
 import { type ReactNode, useState } from 'react';
-import { type Control, useController, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Frequency } from '@/api/generated/api.schemas';
@@ -9,21 +9,14 @@ import { DateField } from '@/components/ui/DateTimeField';
 import { Field } from '@/components/ui/Field';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useClinicTime } from '@/hooks/useClinicTime';
-import { useRulePreview } from '@/hooks/useRecurringRules';
-import type { EditableRuleFields } from '@/hooks/useRecurringRuleWrites';
 import { type ClinicDate, EARLIEST_DATE } from '@/utils/clinicTime';
 import { getDayOfPeriod } from '@/utils/recurringRules';
 
 import { DueDayField } from './DueDayField';
-import { SchedulePreview } from './SchedulePreview';
+import { NextDates } from './NextDates';
+import { type ScheduleFormProps, useSchedulePreview } from './useSchedulePreview';
 
-export interface ScheduleFieldsProps {
-  control: Control<EditableRuleFields>;
-  /** The stored rule, whose frequency and start_date cannot be edited. */
-  ruleId?: string;
-}
-
-export function ScheduleFields({ control, ruleId }: ScheduleFieldsProps): ReactNode {
+export function ScheduleFields({ control, ruleId }: ScheduleFormProps): ReactNode {
   const { t } = useTranslation();
   const { today } = useClinicTime();
   // Until the user picks a day, it follows the start date.
@@ -32,8 +25,7 @@ export function ScheduleFields({ control, ruleId }: ScheduleFieldsProps): ReactN
     control,
     name: ['frequency', 'day_of_period', 'start_date', 'end_date', 'active'],
   });
-  const schedule = { frequency, day_of_period, start_date, end_date };
-  const preview = useRulePreview({ ...schedule, rule_id: ruleId });
+  const preview = useSchedulePreview({ control, ruleId });
 
   const { due_count: dueCount = 0, max_due_count: maxDueCount = 0 } = preview.data ?? {};
   const startError =
@@ -95,7 +87,7 @@ export function ScheduleFields({ control, ruleId }: ScheduleFieldsProps): ReactN
         minimumDate={EARLIEST_DATE}
         onChange={changeStartDate}
       />
-      <DueDayField schedule={schedule} onChange={pickDay} />
+      <DueDayField schedule={{ frequency, day_of_period, start_date }} onChange={pickDay} />
       <YStack>
         <DateField
           label={t('recurringRules.endDate')}
@@ -115,7 +107,11 @@ export function ScheduleFields({ control, ruleId }: ScheduleFieldsProps): ReactN
           />
         )}
       </YStack>
-      {isActive && !startError && !endError && <SchedulePreview query={preview} />}
+      {isActive && !startError && !endError && (
+        <Field label={t('recurringRules.preview.title')}>
+          <NextDates query={preview} />
+        </Field>
+      )}
     </>
   );
 }

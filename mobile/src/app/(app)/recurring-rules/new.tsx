@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { RuleForm } from '@/components/recurringRules/RuleForm';
@@ -28,6 +29,8 @@ export default function NewRuleScreen(): ReactNode {
         admin_only: true,
       }}
       onSave={(fields) => creation.mutateAsync({ id, ...fields })}
+      // Also when the form was opened from Today: the list shows the rule and can add the next.
+      onSaved={() => router.dismissTo('/recurring-rules')}
     />
   );
 }

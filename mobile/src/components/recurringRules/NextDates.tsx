@@ -1,13 +1,10 @@
 import { XStack } from '@tamagui/stacks';
 import type { UseQueryResult } from '@tanstack/react-query';
-import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RulePreview } from '@/api/generated/api.schemas';
-import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
-import { Field } from '@/components/ui/Field';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/i18n/useFormat';
@@ -15,7 +12,7 @@ import type { ClinicDate } from '@/utils/clinicTime';
 
 const TILE_HEIGHT = 56;
 
-export interface SchedulePreviewProps {
+export interface NextDatesProps {
   query: UseQueryResult<RulePreview>;
 }
 
@@ -42,7 +39,7 @@ function DateTile({ date }: { date: ClinicDate }): ReactNode {
   );
 }
 
-function NextDates({ query }: SchedulePreviewProps): ReactNode {
+export function NextDates({ query }: NextDatesProps): ReactNode {
   const { t } = useTranslation();
   if (query.isError || query.isPaused) {
     return <Text color="textSecondary">{t('recurringRules.preview.unavailable')}</Text>;
@@ -59,23 +56,5 @@ function NextDates({ query }: SchedulePreviewProps): ReactNode {
         <DateTile key={date} date={date} />
       ))}
     </XStack>
-  );
-}
-
-/** The next three dates, and how many entries saving adds at once. */
-export function SchedulePreview({ query }: SchedulePreviewProps): ReactNode {
-  const { t } = useTranslation();
-  const count = query.isPaused ? 0 : (query.data?.due_count ?? 0);
-  return (
-    <Field label={t('recurringRules.preview.title')}>
-      <NextDates query={query} />
-      {count > 0 && (
-        <Banner
-          icon={History}
-          tone="amber"
-          title={t('recurringRules.preview.dueCount', { count })}
-        />
-      )}
-    </Field>
   );
 }
