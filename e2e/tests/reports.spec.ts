@@ -64,6 +64,33 @@ test('an operation opens only its own transactions', async ({ page, admin }) => 
   await expect(getButton(page, /\+[₺€]/)).toHaveText([/\+₺70/]);
 });
 
+test('an operation whose label has a percent sign opens its transactions', async ({
+  page,
+  admin,
+}) => {
+  await admin.createTransaction({ operation_label: '%20 indirim', amount: '70.00' });
+  await openReports(page, admin);
+
+  await getButton(page, /^%20 indirim/).click();
+
+  await expect(getButton(page, /by Selin.*\+₺70/)).toBeVisible();
+});
+
+test('a report is current again after a change while its tab was hidden', async ({
+  page,
+  admin,
+}) => {
+  await openReports(page, admin);
+  await getVisibleText(page, 'Nothing recorded in this period').waitFor();
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await admin.createTransaction();
+  await getButton(page, /by Selin.*\+₺1,500/).waitFor();
+
+  await page.getByRole('tab', { name: 'Reports' }).click();
+
+  await expect(getButton(page, 'Selin Aydın +₺1,500 1 transaction')).toBeVisible();
+});
+
 test('a horizontal drag on the chart shows the values under the finger', async ({
   page,
   admin,
@@ -74,6 +101,18 @@ test('a horizontal drag on the chart shows the values under the finger', async (
   await dragOnChart(page, CHART_TITLE, { x: -140, y: 0 });
 
   await expect(page.getByRole('tooltip')).toHaveText(/, 1 .*Income₺1,500/);
+});
+
+test('the chart responds to a drag after its tab was hidden', async ({ page, admin }) => {
+  await admin.createTransaction();
+  await openReports(page, admin);
+  await page.getByRole('img', { name: CHART_TITLE }).waitFor();
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('tab', { name: 'Reports' }).click();
+
+  await dragOnChart(page, CHART_TITLE, { x: -140, y: 0 });
+
+  await expect(page.getByRole('tooltip')).toBeVisible();
 });
 
 test('a vertical drag on the chart scrolls the screen', async ({ page, admin }) => {

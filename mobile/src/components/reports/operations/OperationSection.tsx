@@ -9,6 +9,7 @@ import { useWindowDimensions } from 'react-native';
 import type { TransactionType } from '@/api/generated/api.schemas';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { escapeRouteParam } from '@/components/ui/navigation';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { useShortcuts } from '@/hooks/useShortcuts';
@@ -50,7 +51,10 @@ export function OperationSection({
     setIsRemainderOpen(isRemainder);
     if (!isRemainder) {
       // An empty operation_label selects the transactions that have no label.
-      onOpenTransactions({ type, operation_label: slice.operations[0].label ?? '' });
+      onOpenTransactions({
+        type,
+        operation_label: escapeRouteParam(slice.operations[0].label ?? ''),
+      });
     }
   }
 

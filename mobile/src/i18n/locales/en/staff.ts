@@ -19,7 +19,8 @@ export const staff = {
   notices: {
     invited: {
       title: 'Hasn’t signed in yet',
-      message: 'They open Vezne and sign in with this address. There is no password.',
+      message:
+        'They open Vezne and sign in with this address, without a password. If it is wrong, deactivate them and invite the right one.',
     },
     invitationFailed: {
       title: 'Added, but the invitation didn’t go out',

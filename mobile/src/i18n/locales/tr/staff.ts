@@ -15,7 +15,8 @@ export const staff = {
   notices: {
     invited: {
       title: 'Henüz giriş yapmadı',
-      message: 'Vezne’yi açıp bu adresle giriş yapması yeterli. Şifre gerekmez.',
+      message:
+        'Vezne’yi açıp bu adresle giriş yapması yeterli; şifre gerekmez. Adres yanlışsa erişimi kapatıp doğru adresle yeniden davet edin.',
     },
     invitationFailed: {
       title: 'Ekibe eklendi ama davet gönderilemedi',
