@@ -1,5 +1,10 @@
 /** Appointments are cached by month. All calendar views and the overlap check read that cache. */
-import { onlineManager, QueriesObserver, type QueryObserverOptions } from '@tanstack/react-query';
+import {
+  focusManager,
+  onlineManager,
+  QueriesObserver,
+  type QueryObserverOptions,
+} from '@tanstack/react-query';
 
 import { listAppointments } from '@/api/generated/api';
 import type { AppointmentRead, ListAppointmentsParams } from '@/api/generated/api.schemas';
@@ -56,6 +61,11 @@ export function mergeAppointmentLists(lists: Appointment[][]): Appointment[] {
   return [...new Map(lists.flat().map((appointment) => [appointment.id, appointment])).values()];
 }
 
+/** Live events invalidate a month that has changed, so its age alone causes no request. */
+function refreshMonth(date: ClinicDate): Promise<AppointmentSnapshot> {
+  return queryClient.query({ ...buildMonthQuery(date), staleTime: Infinity });
+}
+
 /** Return the appointments on dates. Offline, or after REFRESH_TIMEOUT_MS, the cache is used. */
 export async function loadAppointments(
   dates: ClinicDate[],
@@ -63,7 +73,7 @@ export async function loadAppointments(
 ): Promise<Appointment[]> {
   if (onlineManager.isOnline()) {
     await Promise.race([
-      Promise.allSettled(dates.map((date) => queryClient.query(buildMonthQuery(date)))),
+      Promise.allSettled(dates.map(refreshMonth)),
       new Promise((resolve) => setTimeout(resolve, REFRESH_TIMEOUT_MS)),
     ]);
   }
@@ -77,12 +87,27 @@ export async function loadAppointments(
   );
 }
 
+function subscribeToUpcomingMonths(): () => void {
+  const today = toClinicDate(Date.now(), selectMe(useSessionStore.getState()).clinic.time_zone);
+  const queries = [today, addPeriods(today, 'month', 1)].map(buildMonthQuery);
+  return new QueriesObserver(queryClient, queries).subscribe(() => undefined);
+}
+
 /**
  * Keep this month and the next in the cache, so that they are available offline even if the
  * calendar was never opened. Returns a function that stops the updates.
  */
 export function startScheduleSync(): () => void {
-  const today = toClinicDate(Date.now(), selectMe(useSessionStore.getState()).clinic.time_zone);
-  const queries = [today, addPeriods(today, 'month', 1)].map(buildMonthQuery);
-  return new QueriesObserver(queryClient, queries).subscribe(() => undefined);
+  let unsubscribeFromMonths = subscribeToUpcomingMonths();
+  // The month may have changed while the app was in the background.
+  const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
+    if (isFocused) {
+      unsubscribeFromMonths();
+      unsubscribeFromMonths = subscribeToUpcomingMonths();
+    }
+  });
+  return () => {
+    unsubscribeFromFocus();
+    unsubscribeFromMonths();
+  };
 }

@@ -1,6 +1,7 @@
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import type { AppointmentRead } from '@/api/generated/api.schemas';
+import { queryClient } from '@/api/queryClient';
 import { enqueueCreate, enqueueDelete, enqueueUpdate } from '@/sync/mutationQueue';
 import { loadAppointments } from '@/sync/schedule';
 import { buildTimeRange } from '@/utils/appointmentTimes';
@@ -45,10 +46,32 @@ it('returns an appointment that crosses into the next month once', async () => {
   expect(await loadIds('2027-01-31', '2027-02-01')).toEqual(['a']);
 });
 
-it('falls back to a stale cache when the server does not answer', async () => {
+it('fetches the following month when the app returns in a new month', async () => {
+  await startSessionWith(
+    buildAppointment({ id: 'a', ...buildTimes('10:00', '11:00', '2027-03-10') }),
+  );
+  focusManager.setFocused(false);
+  jest.setSystemTime(new Date('2027-02-01T06:00:00Z'));
+
+  focusManager.setFocused(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  onlineManager.setOnline(false);
+  expect(await loadIds('2027-03-10')).toEqual(['a']);
+});
+
+it('does not wait for the server while no event has invalidated the month', async () => {
   await startSessionWith(buildAppointment({ id: 'a' }));
   server.setHandler('GET /appointments', () => new Promise(() => undefined));
   await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(await loadIds('2027-01-22')).toEqual(['a']);
+});
+
+it('falls back to a stale cache when the server does not answer', async () => {
+  await startSessionWith(buildAppointment({ id: 'a' }));
+  server.setHandler('GET /appointments', () => new Promise(() => undefined));
+  void queryClient.invalidateQueries({ queryKey: ['appointments'] });
 
   const pendingIds = loadIds('2027-01-22');
   await jest.advanceTimersByTimeAsync(1_500);
