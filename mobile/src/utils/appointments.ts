@@ -49,14 +49,18 @@ export function sortEarliestFirst<Row extends TimeRange>(appointments: Row[]): R
   );
 }
 
-/** An appointment is upcoming until it ends. Each list starts with the one nearest to nowMs. */
-export function splitUpcomingAndPast<Row extends TimeRange>(
+/**
+ * An appointment is upcoming until it ends or is marked as completed or no-show.
+ * Each list starts with the one nearest to nowMs.
+ */
+export function splitUpcomingAndPast<Row extends OverlapCandidate>(
   appointments: Row[],
   nowMs: number,
 ): { upcoming: Row[]; past: Row[] } {
+  function isPast({ status, ends_at }: Row): boolean {
+    return status === 'completed' || status === 'no_show' || toEpochMs(ends_at) <= nowMs;
+  }
+
   const sorted = sortEarliestFirst(appointments);
-  return {
-    upcoming: sorted.filter(({ ends_at }) => toEpochMs(ends_at) > nowMs),
-    past: sorted.filter(({ ends_at }) => toEpochMs(ends_at) <= nowMs).reverse(),
-  };
+  return { upcoming: sorted.filter((row) => !isPast(row)), past: sorted.filter(isPast).reverse() };
 }

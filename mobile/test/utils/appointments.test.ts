@@ -57,14 +57,21 @@ describe('splitUpcomingAndPast', () => {
   const NOON = Date.parse('2027-01-22T12:00:00+03:00');
 
   it('counts a running appointment as upcoming', () => {
-    const running = buildTimes('11:30', '12:30');
+    const running = buildAppointment(buildTimes('11:30', '12:30'));
 
     expect(splitUpcomingAndPast([running], NOON)).toEqual({ upcoming: [running], past: [] });
   });
 
   it('lists the most recent past appointment first', () => {
-    const [earlier, later] = [buildTimes('08:00', '09:00'), buildTimes('11:00', '12:00')];
+    const earlier = buildAppointment(buildTimes('08:00', '09:00'));
+    const later = buildAppointment(buildTimes('11:00', '12:00'));
 
     expect(splitUpcomingAndPast([earlier, later], NOON).past).toEqual([later, earlier]);
+  });
+
+  it('counts an appointment that was completed before its end as past', () => {
+    const completed = buildAppointment({ ...buildTimes('11:30', '12:30'), status: 'completed' });
+
+    expect(splitUpcomingAndPast([completed], NOON).past).toEqual([completed]);
   });
 });
