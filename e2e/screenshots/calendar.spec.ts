@@ -6,6 +6,7 @@ import { type AppointmentOptions, createAppointment, setCalendarClock } from '..
 import { expireTrial } from '../support/database';
 import { goOffline } from '../support/network';
 import { pickFieldValue } from '../support/pickers';
+import { failRequest } from '../support/routes';
 import { test as base } from '../support/screenshots';
 
 const LONG_NAME = 'Muhammed Abdurrahman Karaosmanoğlu-Wittgenstein';
@@ -81,6 +82,7 @@ test('empty and offline', async ({ page, t, openCalendar, captureScreen }) => {
   await getButton(page, t('common.save')).click();
   await getButton(page, /15:00–15:30/).waitFor();
   await captureScreen('calendar-offline-pending');
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
   await getButton(page, t('appointments.calendar.previous.day')).click();
   await captureScreen('calendar-offline-not-cached');
   await selectRadio(page, t('common.periods.month'));
@@ -94,7 +96,7 @@ test('loading', async ({ page, openCalendar, captureScreen }) => {
 });
 
 test('load failure', async ({ page, t, openCalendar, captureScreen }) => {
-  await page.route(/\/appointments\?/, (route) => route.fulfill({ status: 500 }));
+  await page.route(/\/appointments\?/, failRequest);
   await openCalendar();
   await getButton(page, t('common.tryAgain')).waitFor();
   await captureScreen('calendar-error');

@@ -5,6 +5,7 @@ import { getButton, getVisibleText } from '../support/app';
 import { expireTrial } from '../support/database';
 import { goOffline } from '../support/network';
 import { insertPatients, waitForPatientIndex } from '../support/patients';
+import { failRequest } from '../support/routes';
 import { test } from '../support/screenshots';
 
 function openPatientsTab(page: Page) {
@@ -105,7 +106,7 @@ test('the first patient, added offline', async ({ page, t, admin, openApp, captu
   await page.getByLabel(t('patients.fields.full_name')).fill('Nora Lindqvist');
   await goOffline(page);
   await getButton(page, t('common.save')).click();
-  await getVisibleText(page, t('errors.notCached.title')).first().waitFor();
+  await getButton(page, t('sync.offlineWithCount', { count: 1 })).waitFor();
   await captureScreen('patient-card-offline');
 
   await getButton(page, t('common.back')).click();
@@ -131,7 +132,7 @@ test('loading', async ({ page, admin, openApp, captureScreen }) => {
 });
 
 test('load failure', async ({ page, t, admin, openApp, captureScreen }) => {
-  await page.route(/\/patients[/?]/, (route) => route.fulfill({ status: 500 }));
+  await page.route(/\/patients[/?]/, failRequest);
   await openApp(admin);
   await openPatientsTab(page);
   await getButton(page, t('common.tryAgain')).waitFor();
@@ -149,15 +150,12 @@ test('read-only, with a long name and seven-digit amounts', async ({
     full_name: 'Maximiliane Alexandra von Hohenzollern-Sigmaringen',
     country: 'AE',
   });
+  const label = 'Rinoplasti ve septoplasti';
   for (const currency of ['TRY', 'EUR', 'USD', 'GBP']) {
-    await admin.createTransaction({ patient_id: patient.id, currency, amount: '9876543.21' });
+    const link = { patient_id: patient.id, currency };
+    await admin.createTransaction({ ...link, amount: '9876543.21' });
+    await admin.createRecord('/charges', { ...link, label, amount: '1250000.50' });
   }
-  await admin.createRecord('/charges', {
-    patient_id: patient.id,
-    label: 'Rinoplasti ve septoplasti',
-    amount: '1250000.50',
-    currency: 'TRY',
-  });
   await expireTrial(admin.me.clinic.id);
   await openApp(admin);
   await openPatientsTab(page);

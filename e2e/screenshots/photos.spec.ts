@@ -7,6 +7,7 @@ import { getButton, getVisibleText } from '../support/app';
 import { expireTrial } from '../support/database';
 import { goOffline } from '../support/network';
 import { buildImageFiles, chooseFromLibrary, UPLOAD_URL, uploadPhoto } from '../support/photos';
+import { failRequest } from '../support/routes';
 import { test } from '../support/screenshots';
 
 const TILE_NAME = /^(Photo|Fotoğraf), /;
@@ -20,6 +21,18 @@ async function findDemoOwnerId(member: ApiClient, ownerType: PhotoOwnerType) {
 
 function getTile(page: Page, index: number) {
   return getButton(page, TILE_NAME).nth(index);
+}
+
+/** The permission request gets a stream, and the viewfinder's request after it fails. */
+function simulateBusyCamera(page: Page) {
+  return page.evaluate(() => {
+    const { mediaDevices } = navigator;
+    const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
+    mediaDevices.getUserMedia = (constraints) =>
+      constraints?.video === true
+        ? getUserMedia(constraints)
+        : Promise.reject(new DOMException('Device in use', 'NotReadableError'));
+  });
 }
 
 test('gallery, viewer and comparison', async ({ page, t, openApp, captureScreen }) => {
@@ -62,6 +75,8 @@ test("a transaction's note and receipt", async ({ page, t, openApp, captureScree
   await captureScreen('photos-note-discard');
   await getButton(page, t('common.discard.confirm')).click();
 
+  // Stands in for the phone's image cache, which has the thumbnail. A browser obeys no-store.
+  await page.route(/\/photos\/file\?/, (route) => route.continue());
   await goOffline(page);
   await getTile(page, 0).click();
   await getVisibleText(page, t('photos.viewer.previewOffline')).waitFor();
@@ -100,6 +115,59 @@ test('camera and drafts', async ({ page, t, admin, openApp, captureScreen }) => 
   await captureScreen('photos-sources-limit');
 });
 
+test('sources that are slow, denied or failing', async ({
+  page,
+  t,
+  admin,
+  openApp,
+  captureScreen,
+}) => {
+  await openApp(admin);
+  await page.goto('/transactions/new');
+  await page.evaluate(() => localStorage.setItem('dev.photoLibraryAccess', 'denied'));
+  await getButton(page, t('photos.photo')).click();
+  await getButton(page, t('photos.sources.library')).click();
+  await getButton(page, t('common.openSettings')).waitFor();
+  await captureScreen('photos-library-denied');
+  await getButton(page, t('common.close')).click();
+
+  await page.context().grantPermissions(['camera']);
+  await simulateBusyCamera(page);
+  await getButton(page, t('photos.photo')).click();
+  await getButton(page, t('photos.sources.camera')).click();
+  await getVisibleText(page, t('photos.camera.unavailable.title')).waitFor();
+  await captureScreen('photos-camera-failed');
+  await getButton(page, t('common.close')).click();
+
+  await page.evaluate(() => {
+    localStorage.removeItem('dev.photoLibraryAccess');
+    // The JPEG encoder never completes.
+    HTMLCanvasElement.prototype.toBlob = () => undefined;
+  });
+  await getButton(page, t('photos.photo')).click();
+  await chooseFromLibrary(page, buildImageFiles(3), t('photos.sources.library'));
+  await getVisibleText(page, t('photos.preparing', { position: 1, total: 3 })).waitFor();
+  await captureScreen('photos-preparing');
+});
+
+test('a photo list that is unavailable', async ({ page, t, admin, openApp, captureScreen }) => {
+  const patient = await admin.createRecord('/patients', { full_name: 'Jonas Weber' });
+  const transaction = await admin.createTransaction({ patient_id: patient.id });
+  await uploadPhoto(admin, 'patient', patient);
+  await uploadPhoto(admin, 'transaction', transaction);
+  await openApp(admin);
+  await page.route(LIST_URL, failRequest);
+  await page.goto(`/patients/${patient.id}`);
+  await getVisibleText(page, t('photos.listFailed')).scrollIntoViewIfNeeded();
+  await captureScreen('photos-list-failed');
+
+  await page.unroute(LIST_URL);
+  await goOffline(page);
+  await getButton(page, /^Consultation/).click();
+  await getVisibleText(page, t('photos.listOffline')).scrollIntoViewIfNeeded();
+  await captureScreen('photos-list-offline');
+});
+
 test('uploads that fail, run and wait', async ({ page, t, admin, openApp, captureScreen }) => {
   await openApp(admin);
   await page.route(UPLOAD_URL, () => undefined);
@@ -129,7 +197,7 @@ test('a gallery without photos', async ({ page, t, admin, openApp, captureScreen
   await getVisibleText(page, LONG_NAME).waitFor();
   await captureScreen('photos-gallery-loading');
 
-  await page.route(LIST_URL, (route) => route.fulfill({ status: 500 }));
+  await page.route(LIST_URL, failRequest);
   await page.reload();
   await getButton(page, t('common.tryAgain')).waitFor();
   await captureScreen('photos-gallery-error');

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import type { Page } from '@playwright/test';
 
 import { ApiClient } from '../support/apiClient';
@@ -5,6 +7,7 @@ import { getButton, getVisibleText, signIn } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { goOffline, goOnline } from '../support/network';
 import { insertPatients, waitForPatientIndex } from '../support/patients';
+import { uploadPhoto } from '../support/photos';
 
 async function openPatients(page: Page, member: ApiClient) {
   await signIn(page, member);
@@ -98,6 +101,16 @@ test.describe('with more patients than the offline index holds', () => {
     }).toPass({ intervals: [50] });
   });
 
+  test('the list keeps its position while a card is open', async ({ page }) => {
+    await getButton(page, 'Hasta 0001').hover();
+    await page.mouse.wheel(0, 1_000);
+
+    await getButton(page, 'Hasta 0020').click();
+    await getButton(page, 'Back').click();
+
+    await expect(getButton(page, 'Hasta 0020')).toBeInViewport();
+  });
+
   test('offline search reaches the 2,000th most recent one', async ({ page }) => {
     await goOffline(page);
 
@@ -105,6 +118,21 @@ test.describe('with more patients than the offline index holds', () => {
 
     await expect(getButton(page, /^Hasta/)).toHaveText([/Hasta 0501/]);
   });
+});
+
+test("Export downloads a ZIP archive of the patient's data and photos", async ({ page, admin }) => {
+  const patient = await admin.createRecord('/patients', { full_name: 'Jonas Weber' });
+  const photo = await uploadPhoto(admin, 'patient', patient);
+  await openCard(page, admin);
+  const downloadStarted = page.waitForEvent('download');
+
+  await getButton(page, 'Export patient data').click();
+
+  const download = await downloadStarted;
+  const archive = await readFile(await download.path(), 'latin1');
+  expect(download.suggestedFilename()).toMatch(/^vezne-patient-[\d-]+\.zip$/);
+  expect(archive).toContain('data/patients.json');
+  expect(archive).toContain(`${photo.id}.jpg`);
 });
 
 test('a deleted patient leaves the list and their payment stays', async ({ page, admin }) => {

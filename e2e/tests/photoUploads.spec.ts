@@ -16,11 +16,12 @@ const UPLOADED_TILE = /^Photo, [^.]+$/;
 const WAITING_TILE = /^Photo, .+ (Waiting to upload|Uploading)/;
 const FAILED_TILE = /^Photo, .+ Upload failed/;
 
-async function openPatientCard(page: Page, admin: ApiClient) {
-  const patient = await admin.createRecord('/patients', { full_name: 'Jonas Weber' });
-  await signIn(page, admin);
+async function openPatientCard(page: Page, member: ApiClient) {
+  const patient = await member.createRecord('/patients', { full_name: 'Jonas Weber' });
+  await signIn(page, member);
   await page.goto(`/patients/${patient.id}`);
   await getButton(page, 'Add photos').waitFor();
+  return patient;
 }
 
 test('three photos attached offline upload on reconnect and open full screen', async ({
@@ -72,6 +73,27 @@ test('an offline patient, payment and photos reach a teammate after a restart', 
   await expect(getButton(secondPage, /by Elif \+₺900/)).toBeVisible();
   await expect(getButton(secondPage, UPLOADED_TILE)).toHaveCount(3);
   await expectImageLoaded(getButton(secondPage, UPLOADED_TILE).first(), 384);
+});
+
+test('the queued photo of a patient whom a teammate deleted stays until it is discarded', async ({
+  page,
+  admin,
+  assistant,
+}) => {
+  const patient = await openPatientCard(page, assistant);
+  await goOffline(page);
+  await getButton(page, 'Add photos').click();
+  await chooseFromLibrary(page, buildImageFiles(1));
+  await getButton(page, WAITING_TILE).waitFor();
+  await getButton(page, 'Offline · 1 entry waiting').click();
+  await admin.sendRequest('DELETE', `/patients/${patient.id}`);
+
+  await goOnline(page);
+
+  await expect(getVisibleText(page, /^Its record was deleted/)).toBeVisible();
+  await getButton(page, 'Discard').click();
+  await getButton(page, 'Discard photo').click();
+  await expect(getVisibleText(page, 'Everything is sent')).toBeVisible();
 });
 
 test('a large image is sent at 2048 pixels, and a small one is not enlarged', async ({

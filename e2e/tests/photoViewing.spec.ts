@@ -79,15 +79,24 @@ test('a photo deleted offline leaves the viewer at once, and the server on recon
   await expect.poll(() => admin.listItems('/photos')).toHaveLength(2);
 });
 
-test('a comparison shows the older of two chosen photos as Before', async ({ page }) => {
-  await getButton(page, 'Compare').click();
-  await page.getByRole('checkbox', { name: /19 Apr 2024/ }).click();
-  await page.getByRole('checkbox', { name: /10 Jan 2024/ }).click();
+test.describe('a comparison', () => {
+  test.beforeEach(async ({ page }) => {
+    await getButton(page, 'Compare').click();
+    await page.getByRole('checkbox', { name: /19 Apr 2024/ }).click();
+    await page.getByRole('checkbox', { name: /10 Jan 2024/ }).click();
+    await getButton(page, 'Compare').click();
+  });
 
-  await getButton(page, 'Compare').click();
+  test('shows the older photo as Before', async ({ page }) => {
+    await expect(getVisibleText(page, 'Before').locator('..')).toContainText('10 Jan 2024');
+    await expect(getVisibleText(page, '100 days apart')).toBeVisible();
+  });
 
-  await expect(getVisibleText(page, 'Before').locator('..')).toContainText('10 Jan 2024');
-  await expect(getVisibleText(page, '100 days apart')).toBeVisible();
-  await dragFingers(page, [200, page.viewportSize()!.width / 4]);
-  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', '25');
+  test('moves its divider with a drag', async ({ page }) => {
+    await expectImageLoaded(page.getByRole('slider'), 600);
+
+    await dragFingers(page, [200, page.viewportSize()!.width / 4]);
+
+    await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', '25');
+  });
 });

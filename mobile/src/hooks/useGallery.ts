@@ -1,10 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { getPatient } from '@/api/generated/api';
 import type { Photo } from '@/sync/photoOverlay';
 
+import { usePatient } from './usePatients';
 import { usePhotos } from './usePhotos';
-import { useRecord } from './useRecord';
 
 export interface Gallery {
   photos: Photo[];
@@ -19,7 +18,7 @@ export interface Gallery {
 /** The photos of a patient and of their appointments. */
 export function useGallery(patientId: string): Gallery {
   const { photos, query } = usePhotos({ patient_id: patientId });
-  const { record: patient } = useRecord('patient', patientId, getPatient);
+  const { record: patient } = usePatient(patientId);
   const unloadedCount = query.data ? 0 : (patient?.photo_count ?? 0);
   const ownCount = unloadedCount + photos.filter((photo) => photo.owner_id === patientId).length;
   return { photos, query, patientName: patient?.full_name, unloadedCount, ownCount };

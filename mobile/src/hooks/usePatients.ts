@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { getPatient } from '@/api/generated/api';
 import type { PatientRead } from '@/api/generated/api.schemas';
+import { isUnsent } from '@/sync/mutation';
 import { isContainedIn, type Overlaid } from '@/sync/overlay';
 import { patientIndexOptions } from '@/sync/patientIndex';
 import type { Snapshot } from '@/sync/snapshot';
@@ -25,6 +26,13 @@ export function usePatient(patientId: string): RecordResult<IndexedPatient> {
     return { ...result, record: fetchedRows.find(({ id }) => id === patientId) };
   }
   return result;
+}
+
+/** Whether the patient exists only on this phone, so that the server has none of their records. */
+export function useIsPatientUnsent(patientId: string): boolean {
+  return useEntityMutations('patient')
+    .filter(isUnsent)
+    .some(({ action, record }) => action === 'create' && record.id === patientId);
 }
 
 /** The clinic's number of patients, queued ones included. Undefined until the index has loaded. */

@@ -1,8 +1,8 @@
-import * as ImagePicker from 'expo-image-picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 
+import type { LibraryImage } from '@/services/photoLibrary';
+import { getServices } from '@/services/registry';
 import { runSystemPrompt } from '@/stores/appLock';
 import { showToast } from '@/stores/toast';
 import { createPhotoDraft } from '@/sync/photoDrafts';
@@ -11,7 +11,7 @@ import { parseCaptureTime } from '@/utils/exif';
 
 import { useMe } from './useMe';
 
-export interface PhotoLibrary {
+export interface PhotoPicker {
   requestAccess: () => Promise<boolean>;
   /** Open the system's picker. Resolves to the compressed photos, or to none if it is canceled. */
   pickPhotos: (maxCount: number) => Promise<PhotoDraft[]>;
@@ -19,36 +19,19 @@ export interface PhotoLibrary {
   progressText: string | null;
 }
 
-async function requestAccess(): Promise<boolean> {
-  // Android's photo picker has no permission: it grants access to each chosen photo.
-  if (Platform.OS === 'android') {
-    return true;
-  }
-  return (await runSystemPrompt(() => ImagePicker.requestMediaLibraryPermissionsAsync())).granted;
+function requestAccess(): Promise<boolean> {
+  return runSystemPrompt(() => getServices().photoLibrary.requestAccess());
 }
 
-async function pickAssets(selectionLimit: number): Promise<ImagePicker.ImagePickerAsset[]> {
-  const { assets } = await runSystemPrompt(() =>
-    ImagePicker.launchImageLibraryAsync({
-      mediaTypes: 'images',
-      allowsMultipleSelection: true,
-      orderedSelection: true,
-      selectionLimit,
-      exif: true,
-    }),
-  );
-  return assets ?? [];
-}
-
-export function usePhotoLibrary(): PhotoLibrary {
+export function usePhotoLibrary(): PhotoPicker {
   const { t } = useTranslation();
   const timeZone = useMe().clinic.time_zone;
   const [progressText, setProgressText] = useState<string | null>(null);
 
-  async function compressAssets(assets: ImagePicker.ImagePickerAsset[]): Promise<PhotoDraft[]> {
+  async function compressImages(images: LibraryImage[]): Promise<PhotoDraft[]> {
     const drafts: PhotoDraft[] = [];
-    for (const [index, { uri, exif }] of assets.entries()) {
-      setProgressText(t('photos.preparing', { position: index + 1, total: assets.length }));
+    for (const [index, { uri, exif }] of images.entries()) {
+      setProgressText(t('photos.preparing', { position: index + 1, total: images.length }));
       try {
         drafts.push(await createPhotoDraft(uri, parseCaptureTime(exif, timeZone)));
       } catch {
@@ -62,13 +45,13 @@ export function usePhotoLibrary(): PhotoLibrary {
   async function pickPhotos(maxCount: number): Promise<PhotoDraft[]> {
     setProgressText(t('photos.picking'));
     try {
-      const assets = await pickAssets(maxCount);
+      const images = await runSystemPrompt(() => getServices().photoLibrary.pickImages(maxCount));
       // The picker of older Android versions ignores selectionLimit.
-      if (assets.length > maxCount) {
+      if (images.length > maxCount) {
         const message = t('photos.overLimit', { count: maxCount, limit: MAX_PHOTOS_PER_RECORD });
         showToast({ message, isError: true });
       }
-      return await compressAssets(assets.slice(0, maxCount));
+      return await compressImages(images.slice(0, maxCount));
     } finally {
       setProgressText(null);
     }

@@ -45,12 +45,18 @@ export function useThumbnailSource(photo: Photo): PhotoSource {
   const [loadedPhoto, setLoadedPhoto] = useState<Photo | null>(null);
   const shownPhoto = loadedPhoto?.id === photo.id ? loadedPhoto : photo;
   const uri = shownPhoto.thumbnail_url;
+
+  function handleError(): void {
+    setLoadedPhoto(null);
+    renewThumbnailUrls();
+  }
+
   return (
     localSource ?? {
       source: uri === null ? null : { uri, cacheKey: `thumbnail-${photo.id}` },
       cachePolicy: 'memory-disk',
       onLoad: () => setLoadedPhoto(shownPhoto),
-      onError: renewThumbnailUrls,
+      onError: handleError,
     }
   );
 }

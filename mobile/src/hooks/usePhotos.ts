@@ -3,11 +3,9 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { listPhotos } from '@/api/generated/api';
-import { fetchAllPages } from '@/api/pagination';
 import { enqueueDelete } from '@/sync/mutationQueue';
+import { buildPhotoListQuery } from '@/sync/photoList';
 import { applyPhotoOverlay, isInScope, type Photo, type PhotoScope } from '@/sync/photoOverlay';
-import { fetchSnapshot } from '@/sync/snapshot';
 import { discardUploads, uploadQueue } from '@/sync/uploadQueue';
 
 import { useMe } from './useMe';
@@ -16,10 +14,7 @@ import { useEntityMutations } from './useMutationQueue';
 /** The photos in scope, newest first, with queued uploads and deletions laid over them. */
 export function usePhotos(scope: PhotoScope): { photos: Photo[]; query: UseQueryResult } {
   const memberId = useMe().member.id;
-  const query = useQuery({
-    queryKey: ['photos', 'list', scope],
-    queryFn: () => fetchSnapshot(() => fetchAllPages((page) => listPhotos({ ...scope, ...page }))),
-  });
+  const query = useQuery(buildPhotoListQuery(scope));
   const uploads = useStore(
     uploadQueue.store,
     useShallow(({ items }) => items.filter(({ owner }) => isInScope(owner, scope))),

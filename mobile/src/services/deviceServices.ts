@@ -5,6 +5,7 @@ import { deviceBiometrics } from './biometrics';
 import { deviceDateTimePicker } from './dateTimePicker';
 import { deviceNotifier } from './notifier';
 import { devicePasskeys } from './passkeys';
+import { devicePhotoLibrary } from './photoLibrary';
 import { devicePhotoStore } from './photoStore';
 import type { DeviceServices } from './registry';
 import { deviceSecureStore } from './secureStore';
@@ -14,6 +15,7 @@ export const deviceServices: DeviceServices = {
   deviceName: Device.modelName,
   secureStore: deviceSecureStore,
   dateTimePicker: deviceDateTimePicker,
+  photoLibrary: devicePhotoLibrary,
   photoStore: devicePhotoStore,
   passkeys: devicePasskeys,
   biometrics: deviceBiometrics,

@@ -3,6 +3,7 @@ import type { Biometrics } from './biometrics';
 import type { DateTimePicker } from './dateTimePicker';
 import type { Notifier } from './notifier';
 import type { Passkeys } from './passkeys';
+import type { PhotoLibrary } from './photoLibrary';
 import type { PhotoStore } from './photoStore';
 import type { PushGateway } from './pushGateway';
 import type { SecureStore } from './secureStore';
@@ -11,6 +12,7 @@ export interface DeviceServices {
   deviceName: string | null;
   secureStore: SecureStore;
   dateTimePicker: DateTimePicker;
+  photoLibrary: PhotoLibrary;
   photoStore: PhotoStore;
   passkeys: Passkeys;
   biometrics: Biometrics;

@@ -6,7 +6,6 @@ import type { PatientRead } from '@/api/generated/api.schemas';
 import { fetchAllPages } from '@/api/pagination';
 import { queryClient } from '@/api/queryClient';
 import type { MemberStorage } from '@/services/memberStorage';
-import { getServices } from '@/services/registry';
 import {
   applyPatientChanges,
   fitToStorage,
@@ -17,6 +16,8 @@ import {
 import { isUnsent } from './mutation';
 import { mutationQueue } from './mutationQueue';
 import { advanceTimestamp, getNextTimestamp, type Snapshot } from './snapshot';
+import { isInGallery } from './upload';
+import { evictPhotos } from './uploadCleanup';
 
 const STORAGE_NAME = 'cache/patientIndex';
 const FORMAT_VERSION = 1;
@@ -61,8 +62,7 @@ export async function evictPatients(patientIds: string[]): Promise<void> {
   await mutationQueue.removeItems(
     (mutation) => patientIds.includes(mutation.record.id) && !isUnsent(mutation),
   );
-  // expo-image cannot evict a single image.
-  await getServices().photoStore.clearImageCache();
+  await evictPhotos(({ owner }) => patientIds.some((id) => isInGallery(owner, id)));
 }
 
 async function downloadRows(): Promise<IndexedPatient[]> {

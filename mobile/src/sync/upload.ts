@@ -66,16 +66,3 @@ export function findSendableUpload(uploads: Upload[], mutations: Mutation[]): Up
       upload.status === 'pending' && !mutations.some((mutation) => isBlockedBy(upload, mutation)),
   );
 }
-
-/** List the records whose create was discarded, or whose delete was stored, between two states. */
-export function listRemovedRecordIds(previous: Mutation[], current: Mutation[]): string[] {
-  const currentStatuses = new Map(current.map(({ id, status }) => [id, status]));
-  return previous
-    .filter(isUnsent)
-    .filter(
-      ({ id, action }) =>
-        (action === 'create' && !currentStatuses.has(id)) ||
-        (action === 'delete' && currentStatuses.get(id) === 'acknowledged'),
-    )
-    .map(({ record }) => record.id);
-}

@@ -32,8 +32,11 @@ async function enqueuePhoto(owner: PhotoOwner, { uri, ...fields }: PhotoDraft): 
   const encryptionKey = await (await AESEncryptionKey.generate()).encoded('hex');
   const queuedAt = getNextTimestamp();
   const upload: Upload = { ...fields, owner, encryptionKey, queuedAt, status: 'pending' };
-  await getServices().photoStore.savePhoto(upload, uri);
+  const { photoStore } = getServices();
+  await photoStore.savePhoto(upload, uri);
   await uploadQueue.putItem(upload);
+  // If this fails, the next start removes the unencrypted draft.
+  await photoStore.removeTemporaryFile(uri).catch(() => undefined);
 }
 
 async function offerEnqueueRetry(owner: PhotoOwner, drafts: PhotoDraft[]): Promise<void> {

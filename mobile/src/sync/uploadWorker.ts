@@ -3,9 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { buildWriteOptions } from '@/api/client';
 import { getErrorResponse } from '@/api/errors';
 import { createPhoto } from '@/api/generated/api';
-import { i18n } from '@/i18n';
 import { getServices } from '@/services/registry';
-import { showToast } from '@/stores/toast';
 
 import { invalidateEntity } from './invalidation';
 import { enqueueDelete, mutationQueue } from './mutationQueue';
@@ -13,7 +11,7 @@ import { RetryPolicy } from './retryPolicy';
 import { startSerialWorker } from './serialWorker';
 import { getNextTimestamp } from './snapshot';
 import { findSendableUpload, type Upload, type UploadFailure } from './upload';
-import { discardUploads, retryFailedUploads, uploadProgress, uploadQueue } from './uploadQueue';
+import { retryFailedUploads, uploadProgress, uploadQueue } from './uploadQueue';
 
 const MAX_ONLINE_ATTEMPTS = 3;
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -43,9 +41,6 @@ async function storeResult(upload: Upload, failure: UploadFailure | null): Promi
     if (!failure) {
       await enqueueDelete('photo', { id: upload.id, owner_id: upload.owner.id });
     }
-  } else if (failure === 'not_found') {
-    await discardUploads(({ owner }) => owner.id === upload.owner.id);
-    showToast({ message: i18n.t('photos.ownerDeleted'), isError: true });
   } else if (failure) {
     await uploadQueue.putItem({ ...upload, status: 'failed', failure });
   } else {

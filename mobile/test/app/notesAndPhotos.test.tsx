@@ -1,10 +1,9 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { Camera } from 'expo-camera';
-import * as ImagePicker from 'expo-image-picker';
+import { Camera, type PermissionResponse } from 'expo-camera';
 import * as Linking from 'expo-linking';
-import { Platform } from 'react-native';
 
-import { invalidateRoot } from '@/sync/invalidation';
+import { queryClient } from '@/api/queryClient';
+import { getServices } from '@/services/registry';
 import { createPhotoDraft } from '@/sync/photoDrafts';
 
 import { buildError, server } from '../fakes/server';
@@ -15,7 +14,6 @@ import { renderApp } from '../support/renderApp';
 
 jest.mock('@/sync/photoDrafts', () => ({ createPhotoDraft: jest.fn() }));
 jest.mock('expo-camera', () => ({ Camera: { requestCameraPermissionsAsync: jest.fn() } }));
-jest.mock('expo-image-picker');
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   openSettings: jest.fn(async () => undefined),
@@ -30,15 +28,9 @@ function addServerPhoto(overrides = {}) {
   return photo;
 }
 
-function setPermissions({ granted }: { granted: boolean }) {
-  const permission = { granted } as ImagePicker.PermissionResponse;
-  jest.mocked(ImagePicker.requestMediaLibraryPermissionsAsync).mockResolvedValue(permission);
-  jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValue(permission);
-}
-
-async function addFromLibrary(count: number) {
-  const assets = Array(count).fill({ uri: 'file:///cache/picked.heic' });
-  jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
+async function addFromLibrary(imageCount: number) {
+  const images = Array(imageCount).fill({ uri: 'file:///cache/picked.heic' });
+  jest.spyOn(getServices().photoLibrary, 'pickImages').mockResolvedValue(images);
   await pressButtons('Add photos', 'Photo library');
 }
 
@@ -55,7 +47,6 @@ async function findThumbnailImage() {
 beforeEach(() => {
   server.transactions.add(buildTransaction({ id: 'payment' }));
   server.setHandler('POST /photos', storeUpload);
-  setPermissions({ granted: true });
   jest.mocked(createPhotoDraft).mockImplementation(async () => buildDraft());
 });
 
@@ -64,7 +55,7 @@ describe('the note', () => {
     await renderApp(TRANSACTION_PATH);
     await typeNote('Paid in full');
     server.transactions.rows[0].note = 'Written by a teammate';
-    await act(() => invalidateRoot('transactions'));
+    await act(() => queryClient.invalidateQueries({ queryKey: ['transactions'] }));
 
     await pressButton('Save');
 
@@ -116,18 +107,18 @@ describe('adding photos', () => {
     await waitFor(() => expect(getServerPhotos().rows).toHaveLength(2));
   });
 
-  it('explains denied library access on iOS, and needs none on Android', async () => {
-    setPermissions({ granted: false });
+  it('links to Settings if library access is denied', async () => {
+    jest.spyOn(getServices().photoLibrary, 'requestAccess').mockResolvedValue(false);
     await renderApp(TRANSACTION_PATH);
 
     await addFromLibrary(1);
 
-    const name = Platform.select<string | RegExp>({ ios: 'Open Settings', android: TILE_NAME });
-    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
   });
 
   it('links to Settings if camera access is denied', async () => {
-    setPermissions({ granted: false });
+    const permission = { granted: false } as PermissionResponse;
+    jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValue(permission);
     await renderApp(TRANSACTION_PATH);
 
     await pressButtons('Add photos', 'Camera', 'Open Settings');
@@ -163,6 +154,7 @@ describe('a thumbnail', () => {
     const photo = addServerPhoto({ id: 'photo-1' });
     await renderApp(TRANSACTION_PATH);
     const image = await findThumbnailImage();
+    await fireEvent(image, 'load', { nativeEvent: {} });
     jest.setSystemTime(Date.now() + 6 * 60_000);
     await act(() => jest.advanceTimersByTimeAsync(31_000));
     photo.thumbnail_url = 'https://vezne.example/photos/file?token=second';

@@ -94,6 +94,23 @@ describe('the form', () => {
     expect(await screen.findByRole('button', { name: /Jonas Weber/ })).toBeOnTheScreen();
   });
 
+  it("fills in the country of a phone's calling code", async () => {
+    await renderApp('/patients/new');
+
+    await enterText('Phone', '0049 151 23456789');
+
+    expect(await screen.findByRole('button', { name: 'Country: Germany' })).toBeOnTheScreen();
+  });
+
+  it('does not read a corrected phone as one of the country that it had filled in', async () => {
+    await renderApp('/patients/new');
+    await enterText('Phone', '0049 151 23456789');
+
+    await enterText('Phone', '0544 000 00 02');
+
+    expect(await screen.findByText('Read as +90 544 000 00 02')).toBeOnTheScreen();
+  });
+
   it('sends only the edited field', async () => {
     await renderApp(`${CARD_PATH}/edit`);
 
@@ -156,6 +173,17 @@ describe('the card', () => {
     expect(screen.queryByText('Add notes')).not.toBeOnTheScreen();
   });
 
+  it('shows an empty history for a patient who was added offline', async () => {
+    await renderApp('/patients/new');
+    await goOffline();
+    await enterText('Full name', 'Ayşe Işık');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('No transactions yet')).toBeOnTheScreen();
+    expect(screen.getByText('No appointments yet')).toBeOnTheScreen();
+  });
+
   it('offers an assistant no deletion', async () => {
     server.me.member.role = 'assistant';
 
@@ -199,6 +227,16 @@ describe('the picker', () => {
       full_name: 'Ayşe Işık',
       phone: '+905440000002',
     });
+  });
+
+  it.each(['Close', 'Back'])('keeps a typed phone after %s and Keep editing', async (name) => {
+    await renderApp('/appointments/new');
+    await pressButtons(/Choose a patient/, /Add as new patient/);
+    await enterText('Phone', '0544 000 00 02');
+
+    await pressButtons(name, 'Keep editing');
+
+    expect(await screen.findByLabelText('Phone')).toHaveDisplayValue('0544 000 00 02');
   });
 
   it('finds a patient who is still queued', async () => {

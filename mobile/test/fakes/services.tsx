@@ -27,6 +27,7 @@ export function createFakeServices(): Services {
     },
     notifier: new FakeNotifier(),
     pushGateway: new FakePushGateway(),
+    photoLibrary: { requestAccess: async () => true, pickImages: async () => [] },
     photoStore: createFakePhotoStore(),
     dateTimePicker: { presentation: 'inline', Input: FakeDateTimeInput },
   };

@@ -12,6 +12,7 @@ import { RowGroup } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useDebtorIds } from '@/hooks/useCharges';
 import { useMemberNames } from '@/hooks/useMembers';
 import type { Appointment } from '@/sync/schedule';
 
@@ -22,6 +23,7 @@ export interface AppointmentDetailsProps {
 export function AppointmentDetails({ appointment }: AppointmentDetailsProps): ReactNode {
   const { t } = useTranslation();
   const { getMemberName } = useMemberNames();
+  const debtorIds = useDebtorIds();
   const { patient_id: patientId, patient_name: patientName } = appointment;
 
   return (
@@ -34,12 +36,12 @@ export function AppointmentDetails({ appointment }: AppointmentDetailsProps): Re
           subtitle={
             <XStack flexWrap="wrap" alignItems="center" columnGap="sm">
               <Text variant="caption" color="textSecondary">
-                {t('common.patient')}
+                {t(debtorIds.has(patientId) ? 'appointments.detail.leftToPay' : 'common.patient')}
               </Text>
               <PatientBalanceBadges patientId={patientId} />
             </XStack>
           }
-          onPress={() => router.push(`/patients/${patientId}`)}
+          onPress={() => router.navigate(`/patients/${patientId}`)}
         />
       ) : (
         <DetailRow

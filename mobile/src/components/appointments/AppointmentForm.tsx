@@ -6,7 +6,7 @@ import type { AppointmentRead } from '@/api/generated/api.schemas';
 import { FormExitGuard } from '@/components/common/FormExitGuard';
 import { ReadOnlyBanner } from '@/components/common/ReadOnlyBanner';
 import { NoteField } from '@/components/notes/NoteField';
-import { PhotoField } from '@/components/photos/PhotoField';
+import { FormPhotoField } from '@/components/photos/FormPhotoField';
 import { Button } from '@/components/ui/Button';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { StackHeader } from '@/components/ui/Header';
@@ -14,7 +14,6 @@ import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useMe } from '@/hooks/useMe';
-import { useQueuedPhotoCount } from '@/hooks/useUploads';
 import { hideToast } from '@/stores/toast';
 import { enqueuePhotos } from '@/sync/uploadQueue';
 import { isSameTimeRange } from '@/utils/appointmentTimes';
@@ -44,7 +43,6 @@ export function AppointmentForm({ appointment, isNew, onSave }: AppointmentFormP
   const { isReadOnly } = useMe();
   const form = useForm({ defaultValues: toAppointmentValues(appointment), mode: 'onChange' });
   const { control } = form;
-  const existingPhotoCount = appointment.photo_count + useQueuedPhotoCount(appointment.id);
   const { confirmTime, sheetProps } = useOverlapCheck();
   const { submitForm, isSaving, isSaved } = useFormSubmit(form, saveValues);
 
@@ -96,17 +94,7 @@ export function AppointmentForm({ appointment, isNew, onSave }: AppointmentFormP
         <TimeRangeFields control={control} appointment={appointment} />
         <ReminderField control={control} />
         <NoteField control={control} name="note" />
-        <Controller
-          control={control}
-          name="photos"
-          render={({ field }) => (
-            <PhotoField
-              value={field.value}
-              onChange={field.onChange}
-              existingCount={existingPhotoCount}
-            />
-          )}
-        />
+        <FormPhotoField control={control} name="photos" record={appointment} />
       </FormScrollView>
       <OverlapSheet {...sheetProps} />
     </Screen>

@@ -1,12 +1,10 @@
-import { XStack, YStack } from '@tamagui/stacks';
 import UserRound from 'lucide-react-native/icons/user-round';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PatientPickerSheet } from '@/components/patients/PatientPickerSheet';
-import { IconButton } from '@/components/ui/IconButton';
+import { ClearableField } from '@/components/ui/ClearableField';
 import { SelectField } from '@/components/ui/SelectField';
 
 import type { AppointmentFieldProps } from './appointmentValues';
@@ -17,33 +15,23 @@ export function AppointmentPatientField({ control }: AppointmentFieldProps): Rea
   const { value, onChange } = useController({ control, name: 'patient' }).field;
 
   return (
-    <>
-      <XStack alignItems="flex-end" gap="sm">
-        <YStack flex={1}>
-          <SelectField
-            label={t('common.patient')}
-            icon={UserRound}
-            value={value.patient_name}
-            placeholder={t('appointments.form.choosePatient')}
-            onPress={() => setIsPickerOpen(true)}
-          />
-        </YStack>
-        {value.patient_id !== null && (
-          <YStack paddingBottom="xs">
-            <IconButton
-              icon={X}
-              label={t('appointments.form.removePatient')}
-              backgroundColor="surfaceVariant"
-              onPress={() => onChange({ patient_id: null, patient_name: null })}
-            />
-          </YStack>
-        )}
-      </XStack>
+    <ClearableField
+      hasValue={value.patient_id !== null}
+      clearLabel={t('appointments.form.removePatient')}
+      onClear={() => onChange({ patient_id: null, patient_name: null })}
+    >
+      <SelectField
+        label={t('common.patient')}
+        icon={UserRound}
+        value={value.patient_name}
+        placeholder={t('appointments.form.choosePatient')}
+        onPress={() => setIsPickerOpen(true)}
+      />
       <PatientPickerSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
         onSelect={({ id, full_name }) => onChange({ patient_id: id, patient_name: full_name })}
       />
-    </>
+    </ClearableField>
   );
 }

@@ -58,7 +58,7 @@ export function AppointmentRow({
       }
       trailing={<AttachmentIndicators record={appointment} hasNote={Boolean(appointment.note)} />}
       hasChevron
-      onPress={() => router.push(`/appointments/${appointment.id}`)}
+      onPress={() => router.navigate(`/appointments/${appointment.id}`)}
     />
   );
 }

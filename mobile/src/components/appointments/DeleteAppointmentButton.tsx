@@ -3,10 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { closeScreen } from '@/components/ui/navigation';
-import { showErrorToast } from '@/hooks/useOnlineWrite';
-import { requestConfirmation } from '@/stores/confirmation';
-import { showToast } from '@/stores/toast';
-import { enqueueDelete } from '@/sync/mutationQueue';
+import { confirmAndEnqueueDelete } from '@/hooks/confirmDeletion';
 import type { Appointment } from '@/sync/schedule';
 
 export interface DeleteAppointmentButtonProps {
@@ -21,15 +18,12 @@ export function DeleteAppointmentButton({
   const { t } = useTranslation();
 
   async function deleteAppointment(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    const isDeleted = await confirmAndEnqueueDelete('appointment', appointment, {
       title: t('appointments.detail.deleteTitle'),
       message: t('appointments.detail.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      successMessage: t('appointments.detail.deleted'),
     });
-    if (isConfirmed) {
-      await enqueueDelete('appointment', appointment);
-      showToast({ message: t('appointments.detail.deleted') });
+    if (isDeleted) {
       closeScreen();
     }
   }
@@ -39,7 +33,7 @@ export function DeleteAppointmentButton({
       variant="destructiveText"
       label={t('appointments.detail.delete')}
       disabled={disabled}
-      onPress={() => deleteAppointment().catch(showErrorToast)}
+      onPress={deleteAppointment}
     />
   );
 }

@@ -12,6 +12,7 @@ import { LabeledGroup, Section } from '@/components/ui/Section';
 import { usePatientAppointments } from '@/hooks/useAppointments';
 import { useClinicTime, useCurrentMinute } from '@/hooks/useClinicTime';
 import { useMe } from '@/hooks/useMe';
+import { useIsPatientUnsent } from '@/hooks/usePatients';
 import type { Appointment } from '@/sync/schedule';
 import { splitUpcomingAndPast } from '@/utils/appointments';
 
@@ -34,6 +35,7 @@ export function PatientAppointmentsSection({
   const { formatShortDate } = useClinicTime();
   const { formatTimeRange } = useAppointmentFormat();
   const { appointments, query } = usePatientAppointments(patientId);
+  const isComplete = useIsPatientUnsent(patientId) || query.data !== undefined;
   const { upcoming, past } = splitUpcomingAndPast(appointments, useCurrentMinute());
   const [isExpanded, setIsExpanded] = useState(false);
   const visiblePast = isExpanded ? past : past.slice(0, COLLAPSED_PAST_COUNT);
@@ -80,8 +82,8 @@ export function PatientAppointmentsSection({
           </RowGroup>
         </LabeledGroup>
       )}
-      {query.data === undefined && <SectionFallback query={query} />}
-      {query.data !== undefined && appointments.length === 0 && (
+      {!isComplete && <SectionFallback query={query} />}
+      {isComplete && appointments.length === 0 && (
         <RowGroup>
           <Row
             leading={<IconCircle icon={CalendarDays} tone="slate" />}

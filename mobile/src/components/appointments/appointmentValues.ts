@@ -1,10 +1,9 @@
 import type { Control } from 'react-hook-form';
 
 import type { AppointmentRead } from '@/api/generated/api.schemas';
+import type { PhotoDraft, PhotoOwner } from '@/sync/upload';
 import type { TimeRange } from '@/utils/appointmentTimes';
 import { trimToNull } from '@/utils/text';
-
-import type { PhotoDraft, PhotoOwner } from '@/sync/upload';
 
 export interface AppointmentValues extends Pick<AppointmentRead, 'kind' | 'reminder_minutes'> {
   patient: Pick<AppointmentRead, 'patient_id' | 'patient_name'>;

@@ -62,7 +62,7 @@ export function AppointmentBlock({
       selectCalendarPeriod('day');
       revealCalendarTime({ date, minuteOfDay: startMinute });
     } else {
-      router.push(`/appointments/${appointment.id}`);
+      router.navigate(`/appointments/${appointment.id}`);
     }
   }
 

@@ -20,7 +20,14 @@ import type { TimelineBlock } from '@/utils/calendarLayout';
 import { getFirstName, getInitials } from '@/utils/names';
 
 /** The block width that each level of detail needs. */
-const MIN_WIDTHS = { initials: 20, firstName: 34, startTime: 60, timeRange: 84, subtitle: 200 };
+const MIN_WIDTHS = {
+  initials: 20,
+  firstName: 34,
+  startTime: 60,
+  timeRange: 84,
+  subtitle: 200,
+  syncBadge: 260,
+};
 /** A block of this length has room for a second title line and for the note. */
 const TALL_BLOCK_MINUTES = 60;
 
@@ -46,13 +53,14 @@ function BlockIcons({ block: { appointment, overlapCount }, width }: BlockConten
   const { icon, tone } = getAppointmentAppearance(appointment);
   const size = width < MIN_WIDTHS.timeRange ? 11 : 13;
   const isFullWidth = width >= MIN_WIDTHS.subtitle;
+  const hasSyncIcon = width < MIN_WIDTHS.syncBadge;
   return (
     <>
-      {!isFullWidth && syncStatus === 'rejected' && (
+      {hasSyncIcon && syncStatus === 'rejected' && (
         <Icon icon={CircleAlert} color="red" size={size} />
       )}
       {overlapCount > 0 && <Icon icon={TriangleAlert} color={tone} size={size} />}
-      {!isFullWidth && syncStatus === 'pending' && (
+      {hasSyncIcon && syncStatus === 'pending' && (
         <Icon icon={RefreshCw} color="amber" size={size} />
       )}
       {status !== 'scheduled' && (
@@ -124,7 +132,11 @@ function WideContent(props: BlockContentProps): ReactNode {
         {isFullWidth && (
           <AttachmentIndicators record={appointment} hasNote={Boolean(note) && !showsNote} />
         )}
-        {isFullWidth && syncStatus && <SyncBadge status={syncStatus} />}
+        {props.width >= MIN_WIDTHS.syncBadge && syncStatus && (
+          <YStack marginBottom={-5}>
+            <SyncBadge status={syncStatus} />
+          </YStack>
+        )}
       </XStack>
       <Text variant="label" color={tone} numberOfLines={1}>
         {isFullWidth ? formatSubtitle(appointment) : formatTimeRange(appointment)}

@@ -79,9 +79,11 @@ export function PeriodPager({
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     onUpdate: ({ translationX }) => {
+      'worklet';
       position.set(pageIndex - translationX / width);
     },
     onDeactivate: ({ translationX, velocityX, canceled }) => {
+      'worklet';
       const projectedX = canceled ? 0 : translationX + velocityX * PROJECTION_SECONDS;
       const periodCount = clamp(Math.round(-projectedX / width), -1, 1);
       position.set(withTiming(pageIndex + periodCount, TIMING));

@@ -8,7 +8,7 @@ import { CurrencyField } from '@/components/common/CurrencyField';
 import { FormExitGuard } from '@/components/common/FormExitGuard';
 import { ReadOnlyBanner } from '@/components/common/ReadOnlyBanner';
 import { NoteField } from '@/components/notes/NoteField';
-import { PhotoField } from '@/components/photos/PhotoField';
+import { FormPhotoField } from '@/components/photos/FormPhotoField';
 import { ShortcutGrid } from '@/components/shortcuts/ShortcutGrid';
 import { AmountField } from '@/components/ui/AmountField';
 import { Button } from '@/components/ui/Button';
@@ -19,7 +19,6 @@ import { FormTextField } from '@/components/ui/TextField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useMe } from '@/hooks/useMe';
 import { useShortcuts } from '@/hooks/useShortcuts';
-import { useQueuedPhotoCount } from '@/hooks/useUploads';
 import { buildTextRules } from '@/i18n/validationRules';
 import type { PhotoDraft } from '@/sync/upload';
 import { enqueuePhotos } from '@/sync/uploadQueue';
@@ -45,7 +44,6 @@ export function ChargeForm({ charge, isNew, onSave }: ChargeFormProps): ReactNod
   const { t } = useTranslation();
   const { clinic, isReadOnly } = useMe();
   const shortcuts = useShortcuts().data?.filter(({ type }) => type === 'income') ?? [];
-  const existingPhotoCount = charge.photo_count + useQueuedPhotoCount(charge.id);
   const form = useForm<ChargeValues>({
     defaultValues: {
       label: charge.label,
@@ -124,17 +122,7 @@ export function ChargeForm({ charge, isNew, onSave }: ChargeFormProps): ReactNod
           />
         )}
         <NoteField control={control} name="note" />
-        <Controller
-          control={control}
-          name="photos"
-          render={({ field }) => (
-            <PhotoField
-              value={field.value}
-              onChange={field.onChange}
-              existingCount={existingPhotoCount}
-            />
-          )}
-        />
+        <FormPhotoField control={control} name="photos" record={charge} />
       </FormScrollView>
     </Screen>
   );

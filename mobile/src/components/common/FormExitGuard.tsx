@@ -1,11 +1,11 @@
 import { usePreventRemove } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { type Control, type FieldValues, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { closeScreen } from '@/components/ui/navigation';
-import { requestConfirmation } from '@/stores/confirmation';
 import { useSessionStore } from '@/stores/session';
+
+import { confirmDiscard } from './confirmDiscard';
 
 export interface FormExitGuardProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -23,7 +23,6 @@ export function FormExitGuard<Values extends FieldValues>({
   isSaved,
   onSaved = closeScreen,
 }: FormExitGuardProps<Values>): ReactNode {
-  const { t } = useTranslation();
   const { isDirty } = useFormState({ control });
   const isSignedIn = useSessionStore((state) => state.isSignedIn);
   const [isDiscarded, setIsDiscarded] = useState(false);
@@ -31,14 +30,7 @@ export function FormExitGuard<Values extends FieldValues>({
   const disablePrevention = usePreventRemove(
     isDirty && isSignedIn && !isSaved && !isDiscarded,
     async ({ repeat }) => {
-      const isConfirmed = await requestConfirmation({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        isDestructive: true,
-      });
-      if (isConfirmed) {
+      if (await confirmDiscard()) {
         setIsDiscarded(true);
         repeat();
       }

@@ -2,11 +2,11 @@ import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useSheetExitGuard } from '@/components/common/useSheetExitGuard';
 import { Button } from '@/components/ui/Button';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { showErrorToast } from '@/hooks/useOnlineWrite';
 import { playSuccessHaptic } from '@/services/haptics';
-import { requestConfirmation, useConfirmationStore } from '@/stores/confirmation';
 import { trimToNull } from '@/utils/text';
 
 import { NoteField } from './NoteField';
@@ -31,9 +31,7 @@ export function NoteEditorSheet({
 }: NoteEditorSheetProps): ReactNode {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { text: note ?? '' } });
-  const { isDirty } = form.formState;
-  // The confirmation takes the sheet's place, so a sheet that was dragged away returns after it.
-  const isConfirming = useConfirmationStore(({ resolve }) => resolve !== null);
+  const { isConfirming, requestExit } = useSheetExitGuard(form.formState.isDirty);
   // Null from the start of a save, so that a second press of Save does nothing.
   const pendingSave = useRef<NoteEditorSheetProps['onSave'] | null>(null);
 
@@ -63,24 +61,8 @@ export function NoteEditorSheet({
     }
   }
 
-  async function handleClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) {
-      onClose();
-    }
-  }
-
-  function confirmDiscard(): Promise<boolean> {
-    return requestConfirmation({
-      title: t('photos.note.discardTitle'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-      isDestructive: true,
-    });
-  }
-
   return (
-    <Sheet isOpen={isOpen && !isConfirming} onClose={handleClose} title={title}>
+    <Sheet isOpen={isOpen && !isConfirming} onClose={() => requestExit(onClose)} title={title}>
       <NoteField autoFocus control={form.control} name="text" maxLength={maxLength} />
       <Button label={t('common.save')} onPress={() => form.handleSubmit(saveText)()} />
     </Sheet>

@@ -11,7 +11,7 @@ export const MAX_NOTE_LENGTH = MAX_LENGTHS.TransactionCreate.note;
 
 export interface NoteFieldProps<Values extends FieldValues> extends Pick<
   FormTextFieldProps<Values>,
-  'control' | 'name' | 'placeholder' | 'autoFocus'
+  'control' | 'name' | 'autoFocus'
 > {
   label?: string;
   maxLength?: number;

@@ -1,13 +1,11 @@
-import { XStack, YStack } from '@tamagui/stacks';
 import Globe from 'lucide-react-native/icons/globe';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { ClearableField } from '@/components/ui/ClearableField';
 import { DateField } from '@/components/ui/DateTimeField';
-import { IconButton } from '@/components/ui/IconButton';
 import { SelectField } from '@/components/ui/SelectField';
 import { useClinicTime } from '@/hooks/useClinicTime';
 import { getCountryName } from '@/i18n/countries';
@@ -18,26 +16,6 @@ import type { PatientValues } from './patientValues';
 
 const EARLIEST_BIRTH_DATE = '1900-01-01';
 const DEFAULT_BIRTH_DATE = '1990-01-01';
-
-interface ClearableProps {
-  hasValue: boolean;
-  clearLabel: string;
-  onClear: () => void;
-  children: ReactNode;
-}
-
-function Clearable({ hasValue, clearLabel, onClear, children }: ClearableProps): ReactNode {
-  return (
-    <XStack alignItems="flex-end" gap="sm">
-      <YStack flex={1}>{children}</YStack>
-      {hasValue && (
-        <YStack height="control" justifyContent="center">
-          <IconButton icon={X} label={clearLabel} color="textSecondary" onPress={onClear} />
-        </YStack>
-      )}
-    </XStack>
-  );
-}
 
 export interface OptionalFieldProps {
   control: Control<PatientValues>;
@@ -56,7 +34,7 @@ export function CountryField({ control }: OptionalFieldProps): ReactNode {
   }
 
   return (
-    <Clearable
+    <ClearableField
       hasValue={field.value !== null}
       clearLabel={t('patients.form.clearCountry')}
       onClear={() => field.onChange(null)}
@@ -74,7 +52,7 @@ export function CountryField({ control }: OptionalFieldProps): ReactNode {
         value={field.value}
         onSelect={handleSelect}
       />
-    </Clearable>
+    </ClearableField>
   );
 }
 
@@ -83,7 +61,7 @@ export function BirthDateField({ control }: OptionalFieldProps): ReactNode {
   const { today } = useClinicTime();
   const { field } = useController({ control, name: 'birth_date' });
   return (
-    <Clearable
+    <ClearableField
       hasValue={field.value !== null}
       clearLabel={t('patients.form.clearBirthDate')}
       onClear={() => field.onChange(null)}
@@ -97,6 +75,6 @@ export function BirthDateField({ control }: OptionalFieldProps): ReactNode {
         maximumDate={today}
         onChange={field.onChange}
       />
-    </Clearable>
+    </ClearableField>
   );
 }

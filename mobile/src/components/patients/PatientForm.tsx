@@ -1,13 +1,13 @@
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_LENGTHS } from '@/api/generated/limits';
 import { FormExitGuard } from '@/components/common/FormExitGuard';
 import { ReadOnlyBanner } from '@/components/common/ReadOnlyBanner';
 import { NoteField } from '@/components/notes/NoteField';
-import { PhotoField } from '@/components/photos/PhotoField';
+import { FormPhotoField } from '@/components/photos/FormPhotoField';
 import { Button } from '@/components/ui/Button';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { StackHeader } from '@/components/ui/Header';
@@ -16,7 +16,6 @@ import { EMAIL_INPUT_PROPS, FormTextField } from '@/components/ui/TextField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useMe } from '@/hooks/useMe';
 import type { Patient } from '@/hooks/usePatients';
-import { useQueuedPhotoCount } from '@/hooks/useUploads';
 import { buildEmailRules } from '@/i18n/validationRules';
 import { enqueuePhotos } from '@/sync/uploadQueue';
 
@@ -45,7 +44,6 @@ export function PatientForm({
 }: PatientFormProps): ReactNode {
   const { t } = useTranslation();
   const { isReadOnly } = useMe();
-  const photoCount = (patient?.photo_count ?? 0) + useQueuedPhotoCount(patientId);
   const form = useForm({ defaultValues: initialValues });
   const { control } = form;
   const { submitForm, isSaving, isSaved } = useFormSubmit(form, async (values) => {
@@ -71,7 +69,7 @@ export function PatientForm({
         }
       >
         <ReadOnlyBanner />
-        <NameAndPhoneFields form={form} autoFocus={!patient} />
+        <NameAndPhoneFields form={form} isNew={!patient} />
         {!patient && (
           <MatchingPatients control={control} newPatientId={patientId} onSelect={openPatientCard} />
         )}
@@ -95,12 +93,10 @@ export function PatientForm({
             maxLength={MAX_LENGTHS.PatientCreate.clinical_notes}
           />
         )}
-        <Controller
+        <FormPhotoField
           control={control}
           name="photos"
-          render={({ field }) => (
-            <PhotoField value={field.value} onChange={field.onChange} existingCount={photoCount} />
-          )}
+          record={patient ?? { id: patientId, photo_count: 0 }}
         />
       </FormScrollView>
     </Screen>

@@ -1,12 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { YStack } from '@tamagui/stacks';
-import { router } from 'expo-router';
+import { router, useScrollToTop } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReadOnlyBanner } from '@/components/common/ReadOnlyBanner';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { RowGroupItem } from '@/components/ui/Card';
+import { escapeRouteParam } from '@/components/ui/navigation';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { useContentPadding } from '@/components/ui/Screen';
 import { useSearchListProps } from '@/components/ui/useSearchListProps';
@@ -31,10 +32,15 @@ export const PatientList = memo(function PatientList({
   const { isReadOnly } = useMe();
   const list = usePatientList({ searchQuery, order: 'name', debtorIds });
   const listProps = useSearchListProps<Patient>(`${Boolean(debtorIds)} ${searchQuery}`);
+  useScrollToTop(listProps.ref);
   const addAction = {
     label: t(searchQuery ? 'patients.addAsNew' : 'patients.add'),
     disabled: isReadOnly,
-    onPress: () => router.navigate({ pathname: '/patients/new', params: { searchQuery } }),
+    onPress: () =>
+      router.navigate({
+        pathname: '/patients/new',
+        params: { searchQuery: escapeRouteParam(searchQuery) },
+      }),
   };
   const searchAllAction = {
     label: t('patients.searchAll'),

@@ -1,102 +1,33 @@
-import { FlashList } from '@shopify/flash-list';
-import { YStack } from '@tamagui/stacks';
-import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { type ReactNode, useDeferredValue, useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { IconCircle } from '@/components/ui/IconCircle';
-import { Row } from '@/components/ui/Row';
+import { useSheetExitGuard } from '@/components/common/useSheetExitGuard';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
-import { useSearchListProps } from '@/components/ui/useSearchListProps';
-import { useMe } from '@/hooks/useMe';
-import { usePatientList } from '@/hooks/usePatientList';
-import type { Patient } from '@/hooks/usePatients';
-import { space } from '@/theme/metrics';
 
-import { PatientListFooter } from './PatientListFooter';
-import { PatientListPlaceholder } from './PatientListPlaceholder';
-import { PatientRow } from './PatientRow';
-import { QuickPatientForm, type SelectedPatient } from './QuickPatientForm';
+import { PatientPickerList } from './PatientPickerList';
+import { buildNewPatientValues } from './patientValues';
+import {
+  QuickPatientForm,
+  type QuickPatientFormProps,
+  type SelectedPatient,
+} from './QuickPatientForm';
 
-interface PickerListProps {
-  searchQuery: string;
-  onSelect: (patient: SelectedPatient) => void;
-  onAdd: () => void;
-}
-
-function PickerList({ searchQuery, onSelect, onAdd }: PickerListProps): ReactNode {
-  const { t } = useTranslation();
-  const { isReadOnly } = useMe();
-  const list = usePatientList({ searchQuery, order: 'recent' });
-  const listProps = useSearchListProps<Patient>(searchQuery);
-  const isSearch = searchQuery !== '';
-  const hasPatients = list.patients.length > 0;
-  // Existing patients who match the search are offered before a new one.
-  const isAddRowLast = isSearch && hasPatients;
-  const addRow = (
-    <Row
-      title={t('patients.addAsNew')}
-      titleColor="primary"
-      subtitle={isSearch ? searchQuery : undefined}
-      leading={<IconCircle icon={UserRoundPlus} tone="blue" />}
-      disabled={isReadOnly}
-      onPress={onAdd}
-    />
-  );
-  return (
-    <YStack flex={1} marginHorizontal={-space.lg}>
-      <FlashList
-        {...listProps}
-        data={list.patients}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <PatientRow patient={item} onSelect={onSelect} />}
-        onEndReached={list.loadNextPage}
-        ListHeaderComponent={
-          <>
-            {!isAddRowLast && addRow}
-            {!isSearch && hasPatients && (
-              <YStack paddingHorizontal="lg" paddingTop="sm" paddingBottom="xs">
-                <Text role="heading" variant="caption" weight="medium" color="textSecondary">
-                  {t('patients.picker.recent')}
-                </Text>
-              </YStack>
-            )}
-          </>
-        }
-        ListEmptyComponent={<PatientListPlaceholder list={list} isSearch={isSearch} />}
-        ListFooterComponent={
-          <>
-            {isAddRowLast && addRow}
-            <PatientListFooter list={list} />
-          </>
-        }
-      />
-    </YStack>
-  );
-}
-
-interface PickerContentProps extends Pick<PickerListProps, 'onSelect'> {
+interface PickerContentProps extends QuickPatientFormProps {
   isAdding: boolean;
-  setIsAdding: (isAdding: boolean) => void;
+  onAdd: (searchQuery: string) => void;
 }
 
 /** Holds the search text inside the portal, which passes props on too late for a text input. */
-function PickerContent({ isAdding, setIsAdding, onSelect }: PickerContentProps): ReactNode {
+function PickerContent({ isAdding, onAdd, ...formProps }: PickerContentProps): ReactNode {
   const { t } = useTranslation();
   const [searchQuery, setSearchQuery] = useState('');
   const deferredQuery = useDeferredValue(searchQuery.trim());
 
   if (isAdding) {
-    return (
-      <QuickPatientForm
-        searchQuery={searchQuery}
-        onSelect={onSelect}
-        onBack={() => setIsAdding(false)}
-      />
-    );
+    return <QuickPatientForm {...formProps} />;
   }
   return (
     <>
@@ -107,7 +38,11 @@ function PickerContent({ isAdding, setIsAdding, onSelect }: PickerContentProps):
         onChange={setSearchQuery}
         backgroundColor="surfaceInset"
       />
-      <PickerList searchQuery={deferredQuery} onSelect={onSelect} onAdd={() => setIsAdding(true)} />
+      <PatientPickerList
+        searchQuery={deferredQuery}
+        onSelect={formProps.onSelect}
+        onAdd={() => onAdd(searchQuery)}
+      />
     </>
   );
 }
@@ -124,6 +59,8 @@ export function PatientPickerSheet({
 }: PatientPickerSheetProps): ReactNode {
   const { t } = useTranslation();
   const [isAdding, setIsAdding] = useState(false);
+  const form = useForm({ defaultValues: buildNewPatientValues() });
+  const { isConfirming, requestExit } = useSheetExitGuard(form.formState.isDirty && isAdding);
 
   // The content is reset on opening, so that it does not change while the sheet closes.
   const [wasOpen, setWasOpen] = useState(isOpen);
@@ -134,6 +71,11 @@ export function PatientPickerSheet({
       setOpenCount(openCount + 1);
       setIsAdding(false);
     }
+  }
+
+  function openForm(searchQuery: string): void {
+    form.reset(buildNewPatientValues(searchQuery));
+    setIsAdding(true);
   }
 
   function closeSheet(): void {
@@ -149,14 +91,16 @@ export function PatientPickerSheet({
   return (
     <Sheet
       isFullHeight
-      isOpen={isOpen}
-      onClose={closeSheet}
+      isOpen={isOpen && !isConfirming}
+      onClose={() => requestExit(closeSheet)}
       title={t(isAdding ? 'patients.form.newTitle' : 'patients.picker.title')}
     >
       <PickerContent
         key={openCount}
+        form={form}
         isAdding={isAdding}
-        setIsAdding={setIsAdding}
+        onAdd={openForm}
+        onBack={() => requestExit(() => setIsAdding(false))}
         onSelect={handleSelect}
       />
     </Sheet>

@@ -13,6 +13,7 @@ import { RowGroup } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import { useIsPatientUnsent } from '@/hooks/usePatients';
 import { usePatientTransactions } from '@/hooks/usePatientTransactions';
 import { useFormat } from '@/i18n/useFormat';
 import { excludeDeleting } from '@/sync/overlay';
@@ -50,10 +51,10 @@ export function PatientTransactionsSection({
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { transactions, query } = usePatientTransactions(patientId);
-  const isLoaded = query.data !== undefined;
+  const isComplete = useIsPatientUnsent(patientId) || query.data !== undefined;
 
   // The sum of the queued rows alone would pass for the patient's total.
-  const totals = sumByCurrency(isLoaded ? excludeDeleting(transactions) : []).flatMap((sums) =>
+  const totals = sumByCurrency(isComplete ? excludeDeleting(transactions) : []).flatMap((sums) =>
     Object.values(TransactionType)
       .filter((type) => sums[type] > 0)
       .map((type) => {
@@ -76,13 +77,13 @@ export function PatientTransactionsSection({
             <Button
               variant="text"
               label={t('patients.card.allTransactions', { total: transactions.length })}
-              onPress={() => router.push(`/transactions?patient_id=${patientId}`)}
+              onPress={() => router.navigate(`/transactions?patient_id=${patientId}`)}
             />
           )}
         </RowGroup>
       )}
-      {!isLoaded && <SectionFallback query={query} />}
-      {isLoaded && transactions.length === 0 && (
+      {!isComplete && <SectionFallback query={query} />}
+      {isComplete && transactions.length === 0 && (
         <RowGroup>
           <Row
             title={t('patients.card.noTransactions')}

@@ -1,7 +1,7 @@
 import { XStack } from '@tamagui/stacks';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -14,27 +14,22 @@ import { space } from '@/theme/metrics';
 
 import { MatchingPatients } from './MatchingPatients';
 import { NameAndPhoneFields } from './NameAndPhoneFields';
-import { buildNewPatientValues, toPatientFields } from './patientValues';
+import { type PatientValues, toPatientFields } from './patientValues';
 
 export type SelectedPatient = Pick<PatientRead, 'id' | 'full_name'>;
 
 export interface QuickPatientFormProps {
-  searchQuery: string;
+  form: UseFormReturn<PatientValues>;
   onSelect: (patient: SelectedPatient) => void;
   onBack: () => void;
 }
 
 /** Adds a patient by name and phone from inside the picker. */
-export function QuickPatientForm({
-  searchQuery,
-  onSelect,
-  onBack,
-}: QuickPatientFormProps): ReactNode {
+export function QuickPatientForm({ form, onSelect, onBack }: QuickPatientFormProps): ReactNode {
   const { t } = useTranslation();
   const { clinic } = useMe();
   const createPatient = useCreatePatient();
   const [patientId] = useState(randomUUID);
-  const form = useForm({ defaultValues: buildNewPatientValues(searchQuery) });
   const { submitForm } = useFormSubmit(form, async (values) => {
     const fields = toPatientFields(values, clinic.time_zone);
     await createPatient(patientId, fields);
@@ -43,7 +38,7 @@ export function QuickPatientForm({
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: space.lg }}>
-        <NameAndPhoneFields form={form} autoFocus />
+        <NameAndPhoneFields isNew form={form} />
         <MatchingPatients control={form.control} newPatientId={patientId} onSelect={onSelect} />
       </ScrollView>
       <XStack gap="sm" paddingBottom="md">

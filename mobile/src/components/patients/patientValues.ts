@@ -3,7 +3,7 @@ import type { PhotoDraft } from '@/sync/upload';
 import type { ClinicDate } from '@/utils/clinicTime';
 import { listChangedFields, pickFields } from '@/utils/objects';
 import { splitNameAndPhone } from '@/utils/patientSearch';
-import { formatPhone, normalizePhone } from '@/utils/phone';
+import { formatPhone, inferCountry, normalizePhone } from '@/utils/phone';
 import { splitWords, trimToNull } from '@/utils/text';
 
 export interface PatientValues {
@@ -23,7 +23,7 @@ export function buildNewPatientValues(searchQuery = ''): PatientValues {
     full_name: name,
     phone,
     email: '',
-    country: null,
+    country: inferCountry(phone),
     birth_date: null,
     clinical_notes: '',
     photos: [],

@@ -4,12 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
 
-import { DraftGrid } from './DraftGrid';
-import type { PhotoFieldProps } from './PhotoField';
+import { DraftGrid, type DraftGridProps } from './DraftGrid';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
 
-/** The compact form of PhotoField, for Quick Entry. Its sheet shows the drafts. */
-export function PhotoChip({ value, onChange, existingCount = 0 }: PhotoFieldProps): ReactNode {
+export interface PhotoChipProps extends Pick<DraftGridProps, 'value' | 'onChange'> {
+  /** The photos that the record already has, including queued ones. */
+  existingCount: number;
+}
+
+/** The compact variant of FormPhotoField, for Quick Entry. Its sheet shows the drafts. */
+export function PhotoChip({ value, onChange, existingCount }: PhotoChipProps): ReactNode {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const photoCount = existingCount + value.length;

@@ -27,7 +27,7 @@ export function FailedUploadsBanner({ photos }: FailedUploadsBannerProps): React
         tone="red"
         title={t('photos.upload.failedCount', { count: failures.length })}
         message={translateUploadFailure(failures[0])}
-        onPress={() => router.push('/unsent')}
+        onPress={() => router.navigate('/unsent')}
       />
     )
   );

@@ -92,11 +92,8 @@ export function PhotoSourceSheet({
   }
 
   function handleClose(): void {
-    // The sheet covers its form until the drafts are ready, so that Save cannot omit them.
-    if (progressText === null) {
-      setIsLibraryDenied(false);
-      onClose();
-    }
+    setIsLibraryDenied(false);
+    onClose();
   }
 
   function renderSources(): ReactNode {
@@ -144,8 +141,14 @@ export function PhotoSourceSheet({
     );
   }
 
+  // The sheet covers its form until the drafts are ready, so that Save cannot omit them.
   return (
-    <Sheet isOpen={isOpen} onClose={handleClose} title={t('photos.add')}>
+    <Sheet
+      isOpen={isOpen}
+      isDismissible={progressText === null}
+      onClose={handleClose}
+      title={t('photos.add')}
+    >
       {progressText === null && children}
       {renderSources()}
     </Sheet>

@@ -26,22 +26,17 @@ function RetryBadge(): ReactNode {
   const { t } = useTranslation();
   return (
     <XStack
+      flexWrap="wrap"
       alignItems="center"
-      gap="xs"
-      maxWidth="96%"
-      paddingHorizontal={7}
+      justifyContent="center"
+      columnGap={3}
+      paddingHorizontal={6}
       paddingVertical={5}
-      borderRadius="full"
+      borderRadius={12}
       backgroundColor="mediaScrim"
     >
       <Icon icon={RefreshCw} color="onMedia" size={12} />
-      <Text
-        variant="label"
-        weight="semibold"
-        color="onMedia"
-        numberOfLines={1}
-        style={{ flexShrink: 1 }}
-      >
+      <Text variant="label" weight="semibold" color="onMedia">
         {t('photos.upload.retry')}
       </Text>
     </XStack>

@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
 import { useClinicTime } from '@/hooks/useClinicTime';
 import { useMe } from '@/hooks/useMe';
 import { showErrorToast } from '@/hooks/useOnlineWrite';
@@ -53,24 +53,19 @@ export function UnsentUploadRow({ upload }: UnsentUploadRowProps): ReactNode {
         onPress={() => openViewer({ owner_type: owner.type, owner_id: owner.id }, upload.id)}
       />
       {failure && (
-        <YStack gap="md" paddingHorizontal="lg" paddingBottom="lg">
-          <Text variant="caption" color="textSecondary">
-            {translateUploadFailure(failure)}
-          </Text>
-          <XStack gap="sm">
+        <YStack gap="sm" paddingHorizontal="lg" paddingBottom="md">
+          <Banner icon={CircleAlert} tone="red" title={translateUploadFailure(failure)} />
+          <XStack flexWrap="wrap" justifyContent="flex-end" gap="sm">
             <Button
               isCompact
-              flex={1}
-              variant="secondary"
-              label={t('common.retry')}
-              onPress={() => retryUpload(upload).catch(showErrorToast)}
-            />
-            <Button
-              isCompact
-              flex={1}
               variant="destructiveText"
               label={t('photos.discard')}
               onPress={() => confirmPhotoRemoval(photo)}
+            />
+            <Button
+              isCompact
+              label={t('common.retry')}
+              onPress={() => retryUpload(upload).catch(showErrorToast)}
             />
           </XStack>
         </YStack>

@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
 import { useClinicTime } from '@/hooks/useClinicTime';
 import { useFullSizeSource } from '@/hooks/usePhotoSources';
+import { useFormat } from '@/i18n/useFormat';
 import type { Photo } from '@/sync/photoOverlay';
 import { space } from '@/theme/metrics';
+import { toClinicDate } from '@/utils/clinicTime';
 import type { Size } from '@/utils/zoom';
 
 import { FullSizePhoto } from '../viewer/FullSizePhoto';
@@ -33,7 +35,8 @@ export interface ComparisonLabelProps extends ComparedPhotoProps {
 /** "Before" or "After" and the photo's date, over a top corner of its parent. */
 export function ComparisonLabel({ photo, side }: ComparisonLabelProps): ReactNode {
   const { t } = useTranslation();
-  const { formatShortDate } = useClinicTime();
+  const { formatDate } = useFormat();
+  const { timeZone } = useClinicTime();
   return (
     <YStack
       {...(side === 'before' ? { left: space.sm } : { right: space.sm, alignItems: 'flex-end' })}
@@ -49,7 +52,7 @@ export function ComparisonLabel({ photo, side }: ComparisonLabelProps): ReactNod
         {t(`photos.compare.${side}`)}
       </Text>
       <Text variant="label" color="onMedia">
-        {formatShortDate(photo.taken_at)}
+        {formatDate(toClinicDate(photo.taken_at, timeZone), 'dayMonthYear')}
       </Text>
     </YStack>
   );

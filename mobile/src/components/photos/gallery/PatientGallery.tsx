@@ -11,23 +11,17 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useGallery } from '@/hooks/useGallery';
 import { useMe } from '@/hooks/useMe';
-import { playSelectionHaptic } from '@/services/haptics';
 import type { Photo } from '@/sync/photoOverlay';
 import { space } from '@/theme/metrics';
 
 import { openComparison } from '../navigation';
 import { PatientPhotoSheet } from '../PatientPhotoSheet';
+import { PhotoListBanner } from '../PhotoNotices';
 import { PhotoTile } from '../PhotoTile';
 import { GalleryFallback } from './GalleryFallback';
 import { GalleryList } from './GalleryList';
 import { SelectableTile } from './SelectableTile';
-
-/** Choosing a third photo replaces the second, so one photo can be compared with several. */
-function toggleSelection(selectedIds: string[], id: string): string[] {
-  return selectedIds.includes(id)
-    ? selectedIds.filter((selectedId) => selectedId !== id)
-    : [...selectedIds.slice(0, 1), id];
-}
+import { usePhotoSelection } from './usePhotoSelection';
 
 export interface PatientGalleryProps {
   patientId: string;
@@ -38,8 +32,7 @@ export function PatientGallery({ patientId }: PatientGalleryProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { photos, query, patientName, ownCount } = useGallery(patientId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  // Null unless the user is choosing the photos to compare.
-  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  const { selectedIds, startSelection, cancelSelection, togglePhoto } = usePhotoSelection();
   const addAction = {
     label: t('photos.add'),
     disabled: useMe().isReadOnly,
@@ -55,10 +48,7 @@ export function PatientGallery({ patientId }: PatientGalleryProps): ReactNode {
         key={photo.id}
         photo={photo}
         isSelected={selectedIds.includes(photo.id)}
-        onPress={() => {
-          playSelectionHaptic();
-          setSelectedIds(toggleSelection(selectedIds, photo.id));
-        }}
+        onPress={() => togglePhoto(photo.id)}
       />
     );
   }
@@ -86,7 +76,11 @@ export function PatientGallery({ patientId }: PatientGalleryProps): ReactNode {
           <YStack gap="sm" paddingBottom="xs">
             <SyncBanner />
             <ReadOnlyBanner />
-            {photos.length === 0 && <GalleryFallback query={query} addAction={addAction} />}
+            {photos.length === 0 ? (
+              <GalleryFallback query={query} addAction={addAction} />
+            ) : (
+              <PhotoListBanner query={query} />
+            )}
           </YStack>
         }
         onRefresh={query.refetch}
@@ -107,7 +101,7 @@ export function PatientGallery({ patientId }: PatientGalleryProps): ReactNode {
                 flex={1}
                 variant="secondary"
                 label={t('common.cancel')}
-                onPress={() => setSelectedIds(null)}
+                onPress={cancelSelection}
               />
               <Button
                 flex={1}
@@ -123,7 +117,7 @@ export function PatientGallery({ patientId }: PatientGalleryProps): ReactNode {
                 variant="secondary"
                 label={t('photos.compare.action')}
                 disabled={photos.length < 2}
-                onPress={() => setSelectedIds([])}
+                onPress={startSelection}
               />
               <Button flex={1} {...addAction} />
             </>

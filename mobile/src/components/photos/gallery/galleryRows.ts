@@ -1,6 +1,7 @@
 import type { Photo } from '@/sync/photoOverlay';
 import { splitIntoChunks } from '@/utils/arrays';
 import { type ClinicDate, toClinicDate } from '@/utils/clinicTime';
+import { groupByDay } from '@/utils/dayGroups';
 
 export const GALLERY_COLUMN_COUNT = 3;
 
@@ -10,15 +11,11 @@ export type GalleryRow =
 
 /** Group sorted photos by clinic date, as the rows of a virtualized list. */
 export function buildGalleryRows(photos: Photo[], timeZone: string): GalleryRow[] {
-  const photosByDate = new Map<ClinicDate, Photo[]>();
-  for (const photo of photos) {
-    const date = toClinicDate(photo.taken_at, timeZone);
-    photosByDate.set(date, [...(photosByDate.get(date) ?? []), photo]);
-  }
+  const days = groupByDay(photos, (photo) => toClinicDate(photo.taken_at, timeZone));
   const rows: GalleryRow[] = [];
-  for (const [date, dayPhotos] of photosByDate) {
-    rows.push({ type: 'heading', key: date, date, photoCount: dayPhotos.length });
-    for (const chunk of splitIntoChunks(dayPhotos, GALLERY_COLUMN_COUNT)) {
+  for (const { date, items } of days) {
+    rows.push({ type: 'heading', key: date, date, photoCount: items.length });
+    for (const chunk of splitIntoChunks(items, GALLERY_COLUMN_COUNT)) {
       rows.push({ type: 'photos', key: chunk[0].id, photos: chunk });
     }
   }

@@ -57,7 +57,7 @@ export function PhotoCaption({ photo, isInGallery }: PhotoCaptionProps): ReactNo
         <IconButton
           icon={CalendarDays}
           label={t('photos.viewer.openAppointment')}
-          onPress={() => router.push(`/appointments/${photo.owner_id}`)}
+          onPress={() => router.navigate(`/appointments/${photo.owner_id}`)}
         />
       )}
     </XStack>

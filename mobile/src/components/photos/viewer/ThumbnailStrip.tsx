@@ -28,7 +28,9 @@ export function ThumbnailStrip({ photos, index, onIndexChange }: ThumbnailStripP
   const padding = (useWindowDimensions().width - STRIP_TILE_SIZE) / 2;
   const offset = index * STRIP_TILE_SIZE;
 
-  useEffect(() => list.current?.scrollToOffset({ offset }), [offset]);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset });
+  }, [offset]);
 
   return (
     <FlatList

@@ -67,6 +67,7 @@ export const appointments = {
     status: 'Status',
     bookedBy: 'Booked by',
     noPatient: 'Not linked',
+    leftToPay: 'Left to pay',
     recordPayment: 'Record payment',
     delete: 'Delete appointment',
     deleteTitle: 'Delete this appointment?',

@@ -19,8 +19,7 @@ export const photos = {
   overLimit_other: 'A record holds up to {{limit}} photos, so only the first {{count}} were added.',
   listOffline: 'The saved photos will load when you’re back online.',
   listFailed: 'The photos didn’t load',
-  ownerDeleted: 'A record was deleted, so the photos waiting for it were not uploaded.',
-  note: { add: 'Add a note', edit: 'Edit note', discardTitle: 'Discard what you wrote?' },
+  note: { add: 'Add a note', edit: 'Edit note' },
   owners: {
     patient: 'Patient photo',
     transaction: 'Transaction photo',
@@ -63,6 +62,7 @@ export const photos = {
     failures: {
       network_error: 'The connection kept dropping.',
       file_unreadable: 'This phone can’t read the photo’s file.',
+      not_found: 'Its record was deleted, or is no longer shared with you.',
     },
   },
   removal: {

@@ -67,11 +67,12 @@ export const appointments = {
     status: 'Durum',
     bookedBy: 'Randevuyu veren',
     noPatient: 'Seçilmedi',
-    recordPayment: 'Ödeme kaydet',
+    leftToPay: 'Kalan',
+    recordPayment: 'Ödeme al',
     delete: 'Randevuyu sil',
     deleteTitle: 'Randevu silinsin mi?',
     deleteMessage:
-      'Notu ve fotoğrafları da tüm ekip için silinir. Kaydı saklamak isterseniz iptal edildi olarak işaretleyin.',
+      'Notu ve fotoğrafları da tüm ekip için silinir. Kaydı saklamak için durumunu “İptal edildi” yapın.',
     deleted: 'Randevu silindi',
   },
   patientSection: {

@@ -22,17 +22,17 @@ export const patients = {
     message: 'Adın bir kısmını ya da telefonun son hanelerini yazmayı deneyin.',
   },
   incomplete: {
-    offline: 'Çevrimdışıyken yalnızca son işlem gören hastalar listelenir.',
-    failed: 'Sunucu yanıt vermedi; yalnızca son işlem gören hastalar listeleniyor.',
+    offline: 'Çevrimdışıyken yalnızca son hastalar listelenir.',
+    failed: 'Sunucu yanıt vermedi; yalnızca son hastalar listeleniyor.',
   },
   picker: { title: 'Hasta seçin', recent: 'Son hastalar' },
   form: {
     newTitle: 'Yeni hasta',
     editTitle: 'Hastayı düzenle',
-    nameRequired: 'Hastanın adını yazın.',
+    nameRequired: 'Hastanın adını girin.',
     phoneHint: 'Yurt dışı için + ve ülke koduyla başlayın.',
     phonePreview: '{{phone}} olarak algılandı',
-    existingPatient: 'Zaten kayıtlıysa kartını kullanın.',
+    existingPatient: 'Hasta zaten kayıtlıysa mevcut kaydını seçin.',
     notSet: 'Seçilmedi',
     clearBirthDate: 'Doğum tarihini temizle',
     clearCountry: 'Ülkeyi temizle',
@@ -66,9 +66,12 @@ export const patients = {
     action: 'Hastayı sil',
     title: '{{name}} silinsin mi?',
     message:
-      'Kalıcı olarak silinir: hasta kartı, iletişim bilgileri, klinik notlar, anlaşılan ücretler ve galerideki tüm fotoğraflar.\n\nHasta adı olmadan kalır: işlemler, randevular ve bunların notları. Toplamlarınız değişmez.',
+      'Hasta kartı, iletişim bilgileri, klinik notlar, anlaşılan ücretler ve galerideki tüm fotoğraflar kalıcı olarak silinir.\n\nİşlemler, randevular ve bunların notları isimsiz olarak kalır. Toplamlarınız değişmez.',
     confirm: 'Kalıcı olarak sil',
     done: 'Hasta silindi',
   },
-  unavailable: { offline: 'Bağlantı gerekir.', unsent: 'Kart eşitlendikten sonra kullanılabilir.' },
+  unavailable: {
+    offline: 'Bağlantı gerekir.',
+    unsent: 'Hasta kaydı gönderildikten sonra kullanılabilir.',
+  },
 };

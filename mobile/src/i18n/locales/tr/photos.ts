@@ -15,13 +15,12 @@ export const photos = {
   existingCount_other: 'Bu kayıtta zaten {{count}} fotoğraf var.',
   unreadableCount_one: '{{count}} dosya fotoğraf olarak okunamadığı için eklenmedi.',
   unreadableCount_other: '{{count}} dosya fotoğraf olarak okunamadığı için eklenmedi.',
-  overLimit_one: 'Bir kayıt en fazla {{limit}} fotoğraf alır; yalnızca ilki eklendi.',
+  overLimit_one: 'Bir kayda en fazla {{limit}} fotoğraf eklenebilir; yalnızca ilki eklendi.',
   overLimit_other:
-    'Bir kayıt en fazla {{limit}} fotoğraf alır; yalnızca ilk {{count}} fotoğraf eklendi.',
+    'Bir kayda en fazla {{limit}} fotoğraf eklenebilir; yalnızca ilk {{count}} fotoğraf eklendi.',
   listOffline: 'Kayıtlı fotoğraflar bağlantı gelince görünecek.',
   listFailed: 'Fotoğraflar açılamadı',
-  ownerDeleted: 'Bir kayıt silindiği için ona ait bekleyen fotoğraflar yüklenmedi.',
-  note: { add: 'Not ekle', edit: 'Notu düzenle', discardTitle: 'Yazdıklarınız silinsin mi?' },
+  note: { add: 'Not ekle', edit: 'Notu düzenle' },
   owners: {
     patient: 'Hasta fotoğrafı',
     transaction: 'İşlem fotoğrafı',
@@ -41,12 +40,12 @@ export const photos = {
   notStored: {
     title_one: '{{count}} fotoğraf kaydedilemedi',
     title_other: '{{count}} fotoğraf kaydedilemedi',
-    message: 'Kaydın kendisi duruyor. Telefonda yer açıp tekrar deneyin.',
+    message: 'Diğer bilgiler kaydedildi. Telefonda yer açıp tekrar deneyin.',
   },
   denied: {
     camera: {
       title: 'Kamera izni kapalı',
-      message: 'Kayıtlarınıza fotoğraf çekebilmek için Ayarlar’dan Vezne’ye kamera izni verin.',
+      message: 'Fotoğraf çekebilmek için Ayarlar’dan Vezne’ye kamera izni verin.',
     },
     library: {
       title: 'Fotoğraf izni kapalı',
@@ -57,12 +56,13 @@ export const photos = {
     waiting: 'Yüklenmeyi bekliyor',
     progress: 'Yükleniyor · %{{percent}}',
     failed: 'Yüklenemedi',
-    retry: 'Yinele',
+    retry: 'Tekrar',
     failedCount_one: '{{count}} fotoğraf yüklenemedi',
     failedCount_other: '{{count}} fotoğraf yüklenemedi',
     failures: {
       network_error: 'Bağlantı sürekli koptu.',
       file_unreadable: 'Fotoğrafın dosyası bu telefonda okunamıyor.',
+      not_found: 'Ait olduğu kayıt silinmiş ya da artık sizinle paylaşılmıyor.',
     },
   },
   removal: {
@@ -72,7 +72,7 @@ export const photos = {
       confirm: 'Fotoğrafı sil',
     },
     discard: {
-      title: 'Bu fotoğraftan vazgeçilsin mi?',
+      title: 'Bu fotoğraf yüklenmeden silinsin mi?',
       message: 'Henüz yüklenmediği için kayda eklenmeyecek.',
       confirm: 'Fotoğrafı sil',
     },
@@ -108,12 +108,12 @@ export const photos = {
     title: 'Öncesi ve sonrası',
     chooseTwo: 'İki fotoğraf seçin',
     selectedCount: '{{selectedCount}} / 2 seçildi',
-    before: 'Önce',
-    after: 'Sonra',
-    swap: 'Önce ile sonranın yerini değiştir',
+    before: 'Öncesi',
+    after: 'Sonrası',
+    swap: 'Öncesi ile sonrasının yerini değiştir',
     layout: 'Görünüm',
     layouts: { sideBySide: 'Yan yana', slider: 'Kaydırmalı' },
-    divider: 'Önce ile sonra arasındaki ayraç',
+    divider: 'Öncesi ile sonrası arasındaki ayraç',
     sameDay: 'Aynı gün çekildi',
     daysApart_one: '{{count}} gün arayla',
     daysApart_other: '{{count}} gün arayla',

@@ -12,6 +12,7 @@ import { OverlapBanner } from '@/components/appointments/OverlapBanner';
 import { StatusPicker } from '@/components/appointments/StatusPicker';
 import { RecordFallbackScreen } from '@/components/common/QueryFallback';
 import { ReadOnlyBanner } from '@/components/common/ReadOnlyBanner';
+import { NoteAndPhotosCard } from '@/components/photos/NoteAndPhotosCard';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button } from '@/components/ui/Button';
 import { StackHeader } from '@/components/ui/Header';
@@ -23,8 +24,6 @@ import { showErrorToast } from '@/hooks/useOnlineWrite';
 import { invalidateAllQueries } from '@/sync/invalidation';
 import { enqueueUpdate } from '@/sync/mutationQueue';
 import type { Appointment } from '@/sync/schedule';
-
-import { NoteAndPhotosCard } from '@/components/photos/NoteAndPhotosCard';
 
 function openPaymentEntry({ patient_id: patientId, patient_name: patientName }: Appointment): void {
   const params = patientId === null ? {} : { patientId, patientName };

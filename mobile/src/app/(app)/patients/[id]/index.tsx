@@ -23,7 +23,7 @@ import { usePatient } from '@/hooks/usePatients';
 import { invalidateAllQueries } from '@/sync/invalidation';
 
 // Past this scroll offset the name is out of view, and the header shows it instead.
-const NAME_SCROLL_OFFSET = 40;
+const NAME_SCROLL_OFFSET = 24;
 
 export default function PatientCardScreen(): ReactNode {
   const { t } = useTranslation();
