@@ -40,6 +40,10 @@ test('an agreed price', async ({ page, t, admin, openApp, captureScreen }) => {
   await getButton(page, new RegExp(`^${t('common.currency')}`)).click();
   await page.getByRole('radio', { name: t('common.currencies.GBP') }).click();
   await getButton(page, t('common.save')).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('common.done') })
+    .click();
   await captureScreen('charge-entry-other-currency');
 
   await page.goto(`/charges/new?patientId=${patient.id}`);

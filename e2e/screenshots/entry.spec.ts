@@ -56,9 +56,9 @@ test('40 shortcuts and long values', async ({ page, t, admin, openApp, captureSc
   });
   await admin.createTransaction({ patient_id: patient.id });
   await openApp(admin);
-  await getButton(page, /^Rinoplasti ve septoplasti 29/).click();
+  await getButton(page, /^Rinoplasti ve septoplasti 29 ₺/).click();
   await expect(getButton(page, t('common.save'))).toBeVisible();
-  await expect(getButton(page, /^Rinoplasti ve septoplasti 29/)).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, /^Rinoplasti ve septoplasti 29 ₺/)).toBeInViewport({ ratio: 1 });
   await captureScreen('entry-many-shortcuts');
 
   await getButton(page, new RegExp(t('entry.patient.choose'))).click();

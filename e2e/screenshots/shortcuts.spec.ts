@@ -1,5 +1,6 @@
 import { getButton, getVisibleText } from '../support/app';
-import { openMoreRow, startTouchDrag } from '../support/more';
+import { startTouchDrag } from '../support/gestures';
+import { openMoreRow } from '../support/more';
 import { goOffline } from '../support/network';
 import { test } from '../support/screenshots';
 
@@ -11,7 +12,7 @@ test('the list and the editor', async ({ page, t, openApp, captureScreen }) => {
 
   // Less than half a row, so that the shared demo clinic keeps its order.
   const handle = getButton(page, t('shortcuts.reorder.handle', { label: 'Hair transplant' }));
-  const endDrag = await startTouchDrag(handle, 30);
+  const endDrag = await startTouchDrag(handle, { x: 0, y: 30 });
   await captureScreen('shortcuts-dragging');
   await endDrag();
 

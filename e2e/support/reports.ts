@@ -4,6 +4,7 @@ import { toClinicDate } from '@/utils/clinicTime';
 import { addPeriods, getPeriodRange } from '@/utils/periods';
 
 import type { ApiClient } from './apiClient';
+import { startTouchDrag } from './gestures';
 
 /** The first date of the month that is monthOffset months from the current one in Istanbul. */
 export function getMonthStart(monthOffset: number) {
@@ -31,12 +32,5 @@ export async function dragOnChart(
   chartTitle: string,
   offset: { x: number; y: number },
 ) {
-  const box = (await page.getByRole('img', { name: chartTitle }).boundingBox())!;
-  const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
-  for (const progress of [0.25, 0.5, 0.75, 1]) {
-    const point = { x: start.x + offset.x * progress, y: start.y + offset.y * progress };
-    await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
-  }
+  await startTouchDrag(page.getByRole('img', { name: chartTitle }), offset);
 }

@@ -7,6 +7,7 @@ import * as tr from '@/i18n/locales/tr';
 
 import { ApiClient } from './apiClient';
 import { signIn } from './app';
+import { getDevToolsSession } from './devTools';
 import { test as base, expect } from './fixtures';
 
 export const DEMO_ADMIN_EMAIL = 'selin@marmara.example';
@@ -68,7 +69,7 @@ export const test = base.extend<Appearance & Fixtures>({
     });
   },
   captureScreen: async ({ page, language, colorScheme, viewport }, provide) => {
-    const devTools = await page.context().newCDPSession(page);
+    const devTools = await getDevToolsSession(page);
     const insets = viewport!.width > 320 ? { top: 47, bottom: 34 } : { top: 20, bottom: 0 };
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await provide(async (name) => {

@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { getDevToolsSession } from './devTools';
+
 /** Give page a platform authenticator that answers every prompt as a verified user. */
 export async function addVirtualAuthenticator(page: Page) {
-  const devTools = await page.context().newCDPSession(page);
+  const devTools = await getDevToolsSession(page);
   await devTools.send('WebAuthn.enable');
   await devTools.send('WebAuthn.addVirtualAuthenticator', {
     options: {

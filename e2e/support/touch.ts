@@ -1,11 +1,13 @@
 import type { Page } from '@playwright/test';
 
+import { getDevToolsSession } from './devTools';
+
 const STEP_COUNT = 8;
 const STEP_SECONDS = 0.016;
 
 /** Move one finger for each [startX, endX] along the middle of the screen. Two make a pinch. */
 export async function dragFingers(page: Page, ...paths: [startX: number, endX: number][]) {
-  const session = await page.context().newCDPSession(page);
+  const session = await getDevToolsSession(page);
   const y = page.viewportSize()!.height / 2;
   // Explicit timestamps keep the gesture's velocity independent of the machine's load.
   const startTime = Date.now() / 1000 - STEP_COUNT * STEP_SECONDS;
@@ -25,5 +27,4 @@ export async function dragFingers(page: Page, ...paths: [startX: number, endX: n
     timestamp: startTime + STEP_COUNT * STEP_SECONDS,
     touchPoints: [],
   });
-  await session.detach();
 }

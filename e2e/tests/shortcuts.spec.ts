@@ -5,7 +5,8 @@ import type { ShortcutRead } from '@/api/generated/api.schemas';
 import type { ApiClient } from '../support/apiClient';
 import { getButton, getVisibleText, pressDigits, signIn } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { signInAndOpenMoreRow, startTouchDrag } from '../support/more';
+import { startTouchDrag } from '../support/gestures';
+import { signInAndOpenMoreRow } from '../support/more';
 
 async function createShortcuts(admin: ApiClient, labels: string[]) {
   for (const label of labels) {
@@ -87,7 +88,7 @@ test('dragging a shortcut stores the new order', async ({ page, admin }) => {
   await createShortcuts(admin, ['Consultation', 'Botox', 'Supplies']);
   await signInAndOpenMoreRow(page, admin, 'Shortcuts');
 
-  const endDrag = await startTouchDrag(getButton(page, 'Reorder Supplies'), -170);
+  const endDrag = await startTouchDrag(getButton(page, 'Reorder Supplies'), { x: 0, y: -170 });
   await endDrag();
 
   await expect.poll(() => listStoredLabels(admin)).toEqual(['Supplies', 'Consultation', 'Botox']);
@@ -99,7 +100,7 @@ test('a drag held at the edge scrolls through 40 shortcuts', async ({ page, admi
   await createShortcuts(admin, labels);
   await signInAndOpenMoreRow(page, admin, 'Shortcuts');
 
-  const endDrag = await startTouchDrag(getButton(page, 'Reorder Operation 1'), 690);
+  const endDrag = await startTouchDrag(getButton(page, 'Reorder Operation 1'), { x: 0, y: 690 });
   await expect(getButton(page, 'Reorder Operation 40')).toBeInViewport();
   await expect.poll(() => listDisplayedLabels(page)).toEqual(expectedLabels);
   await endDrag();
@@ -112,7 +113,7 @@ test('a drag that the server does not store is rolled back', async ({ page, admi
   await page.route('**/shortcuts/order', (route) => route.fulfill({ status: 500 }));
   await signInAndOpenMoreRow(page, admin, 'Shortcuts');
 
-  const endDrag = await startTouchDrag(getButton(page, 'Reorder Consultation'), 90);
+  const endDrag = await startTouchDrag(getButton(page, 'Reorder Consultation'), { x: 0, y: 90 });
   await endDrag();
 
   await expect(getVisibleText(page, /^The new order wasn’t saved/)).toBeVisible();

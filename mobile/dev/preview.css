@@ -35,6 +35,11 @@ body:has([data-testid='lock-cover']) > :not(#root) {
   display: none !important;
 }
 
+/* For the same reason, a stacking context around the toast would keep it under an open sheet. */
+#root div:has([data-testid='toast']) {
+  z-index: auto !important;
+}
+
 /* A browser resets touch-action inside a scroll view, which would cancel horizontal pan gestures. */
 [style*='touch-action: pan-y'] * {
   touch-action: pan-y;

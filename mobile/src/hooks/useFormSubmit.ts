@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldValues, SubmitErrorHandler, UseFormReturn } from 'react-hook-form';
 
 import { i18n } from '@/i18n';
 import { playSuccessHaptic } from '@/services/haptics';
@@ -26,6 +26,7 @@ function reportInvalidForm(): void {
 export function useFormSubmit<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   saveValues: (values: Values) => Promise<unknown>,
+  onInvalid: SubmitErrorHandler<Values> = reportInvalidForm,
 ): FormSubmit {
   const isLocked = useRef(false);
   const [status, setStatus] = useState<'editing' | 'saving' | 'saved'>('editing');
@@ -51,7 +52,7 @@ export function useFormSubmit<Values extends FieldValues>(
   }
 
   return {
-    submitForm: () => form.handleSubmit(saveOnce, reportInvalidForm)(),
+    submitForm: () => form.handleSubmit(saveOnce, onInvalid)(),
     isSaving: status === 'saving',
     isSaved: status === 'saved',
   };

@@ -4,8 +4,10 @@ import type { TransactionFields, TransactionRead } from '@/api/generated/api.sch
 import { useFormat } from '@/i18n/useFormat';
 import { showToast } from '@/stores/toast';
 import { enqueueCreate, enqueueDelete } from '@/sync/mutationQueue';
+import { toClinicDate } from '@/utils/clinicTime';
 import { toMinorUnits } from '@/utils/money';
 
+import { useClinicTime } from './useClinicTime';
 import { useMe } from './useMe';
 import { showErrorToast } from './useOnlineWrite';
 
@@ -22,6 +24,7 @@ export function useCreateTransaction(): (
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { member } = useMe();
+  const { today, timeZone, formatDayHeading } = useClinicTime();
 
   return async (id, fields) => {
     const transaction: TransactionRead = {
@@ -35,8 +38,11 @@ export function useCreateTransaction(): (
     };
     await enqueueCreate('transaction', transaction);
     const amount = formatMoney(toMinorUnits(fields.amount), fields.currency);
+    const message = t(`entry.saved.${fields.type}`, { amount });
+    const date = toClinicDate(fields.occurred_at, timeZone);
     showToast({
-      message: t(`entry.saved.${fields.type}`, { amount }),
+      // Another day's entry changes nothing on Today, so it could seem lost.
+      message: date === today ? message : `${message} · ${formatDayHeading(date)}`,
       action: {
         label: t('common.undo'),
         onPress: () => enqueueDelete('transaction', transaction).catch(showErrorToast),

@@ -7,6 +7,7 @@ const light = {
   /** A control on card, such as a keypad key. */
   surfaceInset: '#F1F3F7',
   border: '#E4E7EC',
+  switchTrack: '#858FA1',
   text: '#101828',
   textSecondary: '#5B6577',
   primary: '#1560DB',
@@ -48,6 +49,7 @@ const dark: Palette = {
   surfaceRaised: '#3B4352',
   surfaceInset: '#272D38',
   border: '#2A303B',
+  switchTrack: '#6B7589',
   text: '#F2F4F7',
   textSecondary: '#9BA5B6',
   primary: '#6AA9FF',

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { server } from '../fakes/server';
-import { buildShortcut } from '../support/builders';
+import { buildShortcut, buildTransaction } from '../support/builders';
 import { buildCharge } from '../support/charges';
 import { pressButton, pressButtons } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -85,7 +85,7 @@ it('asks what a payment in another currency counts as', async () => {
 
   await pressButton('Save');
 
-  expect(await screen.findByText('Enter how much this counts as in EUR.')).toBeOnTheScreen();
+  expect(await screen.findByText('How much in EUR?')).toBeOnTheScreen();
 });
 
 it('takes the operation and the currency of an empty entry from the selected charge', async () => {
@@ -117,4 +117,20 @@ it('warns when the amount exceeds what is left to pay', async () => {
   await pressButtons(/^Surgery/, '3', '5', '00');
 
   expect(screen.getByText('€500 more than is left')).toBeOnTheScreen();
+});
+
+it('asks again what a payment counts as after its amount is corrected', async () => {
+  const payment = buildTransaction({
+    amount: '40000.00',
+    patient_id: charge.patient_id,
+    charge_id: charge.id,
+    applied_amount: '1000.00',
+  });
+  server.transactions.add(payment);
+  await renderApp(`/transactions/${payment.id}/edit`);
+  await screen.findByRole('button', { name: 'Counts as €1,000' });
+
+  await pressButtons('Delete last digit', 'Save');
+
+  expect(await screen.findByText('How much in EUR?')).toBeOnTheScreen();
 });

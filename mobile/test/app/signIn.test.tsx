@@ -73,7 +73,8 @@ describe('the code', () => {
   it('cannot be requested again at once', async () => {
     await requestCode();
 
-    expect(await screen.findByRole('button', { name: /^Send a new code in/ })).toBeDisabled();
+    await screen.findByText('Send a new code in 30 s');
+    expect(screen.queryByRole('button', { name: /^Send a new code/ })).toBeNull();
   });
 
   it('can be requested again after 30 seconds', async () => {

@@ -44,7 +44,7 @@ describe('the sentence of an event', () => {
     ],
     [
       'Elif added Seán O’Neill as a patient',
-      'Elif Seán O’Neill adlı hastayı ekledi',
+      'Elif bir hasta ekledi: Seán O’Neill',
       { entity: 'patient', patient_name: 'Seán O’Neill' },
     ],
     [
@@ -119,6 +119,16 @@ describe('describeChanges', () => {
         changed_fields: ['amount', 'currency', 'shortcut_id'],
         old_values: { amount: '2000.00', currency: 'EUR' },
         new_values: { amount: '2400.00', currency: 'GBP' },
+      },
+    ],
+    [
+      'Applied amount: €580 → €600',
+      {
+        changed_fields: ['applied_amount'],
+        old_values: { applied_amount: '580.00' },
+        new_values: { applied_amount: '600.00' },
+        old_charge_currency: 'EUR',
+        charge_currency: 'EUR',
       },
     ],
     [

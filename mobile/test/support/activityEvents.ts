@@ -21,6 +21,8 @@ export function buildActivityEvent(overrides: Partial<ActivityEventRead> = {}): 
     patient_id: null,
     patient_name: null,
     old_patient_name: null,
+    charge_currency: null,
+    old_charge_currency: null,
     member_name: null,
     owner_type: null,
     owner_id: null,

@@ -2,6 +2,7 @@ import pytest
 
 from tests.factories import (
     create_appointment,
+    create_charge,
     create_patient,
     create_shortcut,
     create_transaction,
@@ -94,6 +95,23 @@ async def test_change_of_patient_names_both_patients(admin_client):
     event = await get_latest_event(admin_client)
 
     assert (event["old_patient_name"], event["patient_name"]) == ("Jonas Weber", "Ayşe Işık")
+
+
+async def test_change_of_applied_amount_names_the_charge_currency(admin_client):
+    patient = await create_patient(admin_client)
+    charge = await create_charge(admin_client, patient["id"], currency="EUR")
+    transaction = await create_transaction(
+        admin_client,
+        currency="GBP",
+        patient_id=patient["id"],
+        charge_id=charge["id"],
+        applied_amount="580.00",
+    )
+    await admin_client.patch(f"/transactions/{transaction['id']}", json={"applied_amount": "600"})
+
+    event = await get_latest_event(admin_client)
+
+    assert (event["old_charge_currency"], event["charge_currency"]) == ("EUR", "EUR")
 
 
 async def test_name_of_deleted_patient_leaves_the_log(admin_client):

@@ -7,6 +7,7 @@ from sqlalchemy import ARRAY, BigInteger, Enum, Identity, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column, query_expression
 
 from vezne.base_model import ClinicScoped, build_foreign_key, get_current_time, list_enum_values
+from vezne.money import Currency
 from vezne.photos.models import PhotoOwnerType
 
 
@@ -66,5 +67,7 @@ class ActivityEvent(ClinicScoped):
     actor_name: Mapped[str | None] = query_expression()
     patient_name: Mapped[str | None] = query_expression()
     old_patient_name: Mapped[str | None] = query_expression()
+    charge_currency: Mapped[Currency | None] = query_expression()
+    old_charge_currency: Mapped[Currency | None] = query_expression()
     member_name: Mapped[str | None] = query_expression()
     is_record_deleted: Mapped[bool] = query_expression()

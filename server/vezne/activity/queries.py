@@ -25,6 +25,7 @@ from vezne.appointments.models import Appointment
 from vezne.base_model import ClinicRecord
 from vezne.charges.models import Charge
 from vezne.members.models import Member
+from vezne.money import Currency
 from vezne.pagination import Keyset, Page, fetch_page
 from vezne.patients.models import Patient
 from vezne.recurring_rules.models import RecurringRule
@@ -41,6 +42,13 @@ def select_member_name(member_id: SQLColumnExpression[Any]) -> ScalarSelect[str 
 
 def select_patient_name(patient_id: SQLColumnExpression[Any]) -> ScalarSelect[str]:
     return select(Patient.full_name).where(Patient.id == patient_id).scalar_subquery()
+
+
+def select_charge_currency(charge_id: ColumnElement[Any]) -> ColumnElement[Currency | None]:
+    """Select NULL unless the event changed applied_amount. charge_id is a JSON value."""
+    currency = select(Charge.currency).where(Charge.id == cast(charge_id.astext, Uuid))
+    has_changed_amount = any_(ActivityEvent.changed_fields) == "applied_amount"
+    return case((has_changed_amount, currency.scalar_subquery()))
 
 
 def build_deleted_condition() -> ColumnElement[bool]:
@@ -81,6 +89,13 @@ SELECT_EVENTS = select(ActivityEvent).options(
     with_expression(
         ActivityEvent.old_patient_name,
         case((HAS_CHANGED_PATIENT, select_patient_name(OLD_PATIENT_ID))),
+    ),
+    with_expression(
+        ActivityEvent.charge_currency, select_charge_currency(ActivityEvent.new_values["charge_id"])
+    ),
+    with_expression(
+        ActivityEvent.old_charge_currency,
+        select_charge_currency(ActivityEvent.old_values["charge_id"]),
     ),
     with_expression(
         ActivityEvent.member_name,

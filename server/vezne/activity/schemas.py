@@ -61,6 +61,8 @@ class ActivityEventRead(ResponseSchema):
     patient_id: UUID | None
     patient_name: str | None
     old_patient_name: str | None = Field(description="Set if the event changed patient_id.")
+    charge_currency: Currency | None = Field(description="Set if the event changed applied_amount.")
+    old_charge_currency: Currency | None
     member_name: str | None = Field(description="The name of entity_id, if entity is member.")
     owner_type: PhotoOwnerType | None
     owner_id: UUID | None

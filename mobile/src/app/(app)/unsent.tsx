@@ -10,7 +10,7 @@ import { UnsentUploadRow } from '@/components/photos/UnsentUploadRow';
 import { MutationRow } from '@/components/sync/MutationRow';
 import { RejectedMutationCard } from '@/components/sync/RejectedMutationCard';
 import { Banner } from '@/components/ui/Banner';
-import { RowGroupItem } from '@/components/ui/Card';
+import { Card, RowGroupItem } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
 import { Screen, useContentPadding } from '@/components/ui/Screen';
@@ -25,7 +25,8 @@ export default function UnsentScreen(): ReactNode {
   const mutations = useUnsentMutations();
   const uploads = useUnsentUploads();
   const rejected = mutations.filter(({ status }) => status === 'rejected');
-  const pending = [...mutations.filter(({ status }) => status === 'pending'), ...uploads];
+  const failedUploads = uploads.filter(({ status }) => status === 'failed');
+  const pending = [...mutations, ...uploads].filter(({ status }) => status === 'pending');
 
   const header = (
     <YStack gap="md">
@@ -38,15 +39,20 @@ export default function UnsentScreen(): ReactNode {
         />
       )}
       <ReadOnlyBanner />
-      {rejected.length > 0 && (
+      {rejected.length + failedUploads.length > 0 && (
         <Section title={t('sync.unsent.rejected')}>
           {rejected.map((mutation) => (
             <RejectedMutationCard key={mutation.id} mutation={mutation} />
           ))}
+          {failedUploads.map((upload) => (
+            <Card key={upload.id} padding={0}>
+              <UnsentUploadRow upload={upload} />
+            </Card>
+          ))}
         </Section>
       )}
       {pending.length > 0 && <Section title={t('sync.unsent.pending')} />}
-      {rejected.length + pending.length === 0 && (
+      {mutations.length + uploads.length === 0 && (
         <EmptyState
           subject="list"
           icon={Check}

@@ -1,6 +1,11 @@
 import type { TFunction } from 'i18next';
 
-import type { ActivityEventRead, Locale, LoggedValues } from '@/api/generated/api.schemas';
+import type {
+  ActivityEventRead,
+  Currency,
+  Locale,
+  LoggedValues,
+} from '@/api/generated/api.schemas';
 import { formatMinuteOfDay, toWallTime } from '@/utils/clinicTime';
 import { formatDate } from '@/utils/dateFormat';
 import { formatMoney, localizeDecimal, toMinorUnits } from '@/utils/money';
@@ -24,11 +29,24 @@ export function formatAmount({ amount, currency }: EventValues, locale: Locale):
   return formatMoney(toMinorUnits(amount), currency, locale);
 }
 
+/** What the server resolved from the patient_id and the charge_id of one set of values. */
+interface LinkedValues {
+  patientName: string | null;
+  chargeCurrency: Currency | null;
+}
+
+function formatAppliedAmount(amount: string, currency: Currency | null, locale: Locale): string {
+  // The currency of a deleted charge is unknown.
+  return currency
+    ? formatMoney(toMinorUnits(amount), currency, locale)
+    : localizeDecimal(amount, locale);
+}
+
 /** Return null if the field is empty. */
 function formatValue(
   field: keyof EventValues,
   values: EventValues,
-  patientName: string | null,
+  { patientName, chargeCurrency }: LinkedValues,
   context: DescriptionContext,
 ): string | null {
   const { t, locale } = context;
@@ -36,7 +54,9 @@ function formatValue(
     case 'amount':
       return formatAmount(values, locale);
     case 'applied_amount':
-      return values.applied_amount && localizeDecimal(values.applied_amount, locale);
+      return (
+        values.applied_amount && formatAppliedAmount(values.applied_amount, chargeCurrency, locale)
+      );
     case 'type':
       return t(`common.types.${values.type}`);
     case 'payment_method':
@@ -94,6 +114,11 @@ export function listValueChanges(
 ): ValueChange[] {
   const oldValues = event.old_values as EventValues;
   const newValues = event.new_values as EventValues;
+  const oldLinks = {
+    patientName: event.old_patient_name,
+    chargeCurrency: event.old_charge_currency,
+  };
+  const newLinks = { patientName: event.patient_name, chargeCurrency: event.charge_currency };
   const emptyText = context.t('activity.values.none');
   return listLabeledFields(event, context.t)
     .filter(({ hasValues }) => hasValues)
@@ -101,8 +126,8 @@ export function listValueChanges(
       const field = name as keyof EventValues;
       return {
         label,
-        oldText: formatValue(field, oldValues, event.old_patient_name, context) ?? emptyText,
-        newText: formatValue(field, newValues, event.patient_name, context) ?? emptyText,
+        oldText: formatValue(field, oldValues, oldLinks, context) ?? emptyText,
+        newText: formatValue(field, newValues, newLinks, context) ?? emptyText,
       };
     });
 }

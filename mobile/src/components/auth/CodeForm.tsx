@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { getErrorResponse } from '@/api/errors';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { useCodeRequest } from '@/hooks/useAuth';
 import { showToast } from '@/stores/toast';
+import { space } from '@/theme/metrics';
 import { CODE_LENGTH } from '@/utils/codeInput';
 
 import { CodeInput } from './CodeInput';
@@ -72,17 +74,18 @@ export function CodeForm({
         isLoading={submission.isPending}
         onPress={() => onSubmit(code)}
       />
-      <Button
-        variant="text"
-        label={
-          remainingSeconds > 0
-            ? t('auth.code.resendIn', { seconds: remainingSeconds })
-            : t('auth.code.resend')
-        }
-        disabled={remainingSeconds > 0}
-        isLoading={codeRequest.isPending}
-        onPress={() => codeRequest.mutate(email, { onSuccess: handleResent })}
-      />
+      {remainingSeconds > 0 ? (
+        <Text isTabular color="textSecondary" align="center" style={{ paddingVertical: space.lg }}>
+          {t('auth.code.resendIn', { seconds: remainingSeconds })}
+        </Text>
+      ) : (
+        <Button
+          variant="text"
+          label={t('auth.code.resend')}
+          isLoading={codeRequest.isPending}
+          onPress={() => codeRequest.mutate(email, { onSuccess: handleResent })}
+        />
+      )}
     </>
   );
 }

@@ -29,12 +29,7 @@ export function EntryAmount({ form }: EntryFieldProps): ReactNode {
   // Fields that are edited in sheets have no visible place of their own for an error.
   const { errors } = useFormState({ control });
   const amountError = getInputTotal(amount) === 0 ? errors.amount : undefined;
-  const error =
-    amountError ??
-    errors.applied_amount ??
-    errors.occurred_at ??
-    errors.operation_label ??
-    errors.note;
+  const error = amountError ?? errors.occurred_at ?? errors.operation_label ?? errors.note;
 
   const options = listSelectableCurrencies(clinic.enabled_currencies, currency).map((value) => ({
     value,

@@ -13,7 +13,8 @@ import { Text } from '@/components/ui/Text';
 import type { Charge } from '@/hooks/useCharges';
 import { useFormat } from '@/i18n/useFormat';
 import { createAmountInput, getInputTotal } from '@/utils/amountInput';
-import { type MinorUnits, toMinorUnits } from '@/utils/money';
+import { getBalanceWithout } from '@/utils/chargeBalances';
+import { toMinorUnits } from '@/utils/money';
 
 import {
   type EntryFieldProps,
@@ -25,17 +26,24 @@ import {
 
 interface RemainderTextProps extends EntryFieldProps {
   charge: Charge;
-  remainder: MinorUnits;
+  transactionId: string;
 }
 
 /** What is left of the selected charge, or by how much the entered amount exceeds it. */
-function RemainderText({ form: { control }, charge, remainder }: RemainderTextProps): ReactNode {
+function RemainderText({
+  form: { control },
+  charge,
+  transactionId,
+}: RemainderTextProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const [input, currency, appliedAmount] = useWatch({
     control,
     name: ['amount', 'currency', 'applied_amount'],
   });
+  const remainder = getBalanceWithout(charge, transactionId);
+  const remainderKey =
+    transactionId in charge.payments ? 'charges.entry.leftWithoutPayment' : 'charges.leftToPay';
   const excess = (currency === charge.currency ? getInputTotal(input) : appliedAmount) - remainder;
   return excess > 0 ? (
     <Text variant="caption" weight="medium" color="amber">
@@ -43,7 +51,7 @@ function RemainderText({ form: { control }, charge, remainder }: RemainderTextPr
     </Text>
   ) : (
     <Text variant="caption" color="textSecondary">
-      {t('charges.leftToPay', { amount: formatMoney(remainder, charge.currency) })}
+      {t(remainderKey, { amount: formatMoney(remainder, charge.currency) })}
     </Text>
   );
 }
@@ -58,12 +66,13 @@ export function EntryChargeRow({
   form,
   charge,
   type,
-  remainder,
+  transactionId,
   isSelected,
   disabled,
 }: EntryChargeRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
+  const remainder = getBalanceWithout(charge, transactionId);
   const hasRemainder = type === 'income' && remainder > 0;
   const amount = formatMoney(
     hasRemainder ? remainder : toMinorUnits(charge.paid_amount),
@@ -108,7 +117,7 @@ export function EntryChargeRow({
           })}
           subtitle={
             isSelected && hasRemainder ? (
-              <RemainderText form={form} charge={charge} remainder={remainder} />
+              <RemainderText form={form} charge={charge} transactionId={transactionId} />
             ) : (
               t(hasRemainder ? 'charges.leftToPay' : 'charges.paid', { amount })
             )

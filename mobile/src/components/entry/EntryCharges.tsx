@@ -80,7 +80,7 @@ function PatientCharges({
             form={form}
             charge={charge}
             type={type}
-            remainder={getBalanceWithout(charge, transactionId)}
+            transactionId={transactionId}
             isSelected={charge === selected}
             disabled={isAdminOnly}
           />

@@ -1,5 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import Equal from 'lucide-react-native/icons/equal';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useImperativeHandle, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -7,10 +8,16 @@ import type { Currency } from '@/api/generated/api.schemas';
 import { CoverageEditor } from '@/components/charges/CoverageEditor';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/i18n/useFormat';
 import { getInputTotal } from '@/utils/amountInput';
 
-import { type EntryFieldProps, needsAppliedAmount } from './entryValues';
+import { type EntryFieldProps, type EntryValues, needsAppliedAmount } from './entryValues';
+
+function isCoverageMissing(values: EntryValues): boolean {
+  const hasAmount = getInputTotal(values.amount) > 0;
+  return hasAmount && needsAppliedAmount(values) && values.applied_amount === 0;
+}
 
 export interface EntryCoverageRowProps extends EntryFieldProps {
   chargeCurrency: Currency;
@@ -25,13 +32,18 @@ export function EntryCoverageRow({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [amount, currency] = useWatch({ control, name: ['amount', 'currency'] });
   const requiredMessage = t('charges.entry.coverageRequired', { currency: chargeCurrency });
-  const { value, onChange } = useController({
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({
     control,
     name: 'applied_amount',
-    rules: {
-      validate: (covered, values) => covered > 0 || !needsAppliedAmount(values) || requiredMessage,
-    },
-  }).field;
+    rules: { validate: (_value, values) => !isCoverageMissing(values) || requiredMessage },
+  });
+
+  // A failed submit focuses the invalid field, so Save asks for the missing amount.
+  useImperativeHandle(ref, () => ({ focus: () => setIsSheetOpen(true) }), []);
+
   return (
     <>
       <DetailRow
@@ -40,6 +52,13 @@ export function EntryCoverageRow({
         value={value > 0 ? formatMoney(value, chargeCurrency) : t('common.enterAmount')}
         onPress={() => setIsSheetOpen(true)}
       />
+      {error && (
+        <YStack marginTop={-8} paddingHorizontal="lg" paddingBottom="md">
+          <Text role="alert" variant="caption" color="red" align="right">
+            {error.message}
+          </Text>
+        </YStack>
+      )}
       <Sheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}

@@ -1,8 +1,8 @@
 import { YStack } from '@tamagui/stacks';
 import { type ComponentRef, type ReactNode, useRef } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, type FieldErrors, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FormExitGuard } from '@/components/common/FormExitGuard';
@@ -33,6 +33,11 @@ import { EntryShortcuts } from './EntryShortcuts';
 import { EntryTimeChip } from './EntryTimeChip';
 import { type EntryValues, setEntryValues, toTransactionFields } from './entryValues';
 
+/** Every error of this form is in view, so only a screen reader must be told. */
+function announceFirstError(errors: FieldErrors<EntryValues>): void {
+  AccessibilityInfo.announceForAccessibility(Object.values(errors)[0].message ?? '');
+}
+
 export interface EntryFormProps {
   transactionId: string;
   /** The photos that the server already has. */
@@ -54,13 +59,19 @@ export function EntryForm({
   const form = useForm({ defaultValues: initialValues });
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const existingPhotoCount = photoCount + useQueuedPhotoCount(transactionId);
-  const { submitForm, isSaved } = useFormSubmit(form, async (values) => {
+  const { submitForm, isSaved } = useFormSubmit(form, saveEntry, announceFirstError);
+
+  async function saveEntry(values: EntryValues): Promise<void> {
     await onSave(toTransactionFields(values));
     await enqueuePhotos({ type: 'transaction', id: transactionId }, values.photos);
-  });
+  }
 
   function handleKeyPress(key: KeypadKey): void {
     form.setValue('amount', applyKey(form.getValues('amount'), key), { shouldDirty: true });
+    if (form.getValues('applied_amount') > 0) {
+      // It was entered for the previous amount.
+      setEntryValues(form, { applied_amount: 0 });
+    }
   }
 
   return (
@@ -102,6 +113,10 @@ export function EntryForm({
         paddingHorizontal="lg"
         paddingTop={14}
         paddingBottom={Math.max(insets.bottom, space.md)}
+        marginHorizontal={-1}
+        borderWidth={1}
+        borderBottomWidth={0}
+        borderColor="border"
         borderTopLeftRadius="sheet"
         borderTopRightRadius="sheet"
         backgroundColor="card"

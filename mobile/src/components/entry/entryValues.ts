@@ -116,15 +116,24 @@ export function toTransactionFields(values: EntryValues): EditableTransactionFie
   };
 }
 
-/** Another type or patient takes the transaction off its charge. */
+/** Return the resets that changedFields cause, so that no stale charge or coverage is saved. */
+function getDependentResets(changedFields: string[]): Partial<EntryValues> {
+  if (changedFields.includes('type') || changedFields.includes('patient_id')) {
+    return NO_CHARGE;
+  }
+  if (changedFields.includes('amount') || changedFields.includes('currency')) {
+    return { applied_amount: 0 };
+  }
+  return {};
+}
+
 export function setEntryValues(
   form: UseFormReturn<EntryValues>,
   values: Partial<EntryValues>,
 ): void {
-  const changedFields = listChangedFields(form.getValues(), values);
-  const leavesCharge = changedFields.includes('type') || changedFields.includes('patient_id');
+  const resets = getDependentResets(listChangedFields(form.getValues(), values));
   form.clearErrors();
-  for (const [name, value] of Object.entries({ ...(leavesCharge && NO_CHARGE), ...values })) {
+  for (const [name, value] of Object.entries({ ...resets, ...values })) {
     form.setValue(name as keyof EntryValues, value, {
       shouldDirty: true,
       shouldValidate: name === 'occurred_at',

@@ -15,5 +15,11 @@ export function MutationRow({ mutation }: MutationRowProps): ReactNode {
   const { describeMutation } = useRecordText();
   const { icon } = ENTITY_APPEARANCES[mutation.entity === 'profile' ? 'member' : mutation.entity];
   const tone = mutation.status === 'rejected' ? 'red' : 'amber';
-  return <Row {...describeMutation(mutation)} leading={<IconCircle icon={icon} tone={tone} />} />;
+  return (
+    <Row
+      {...describeMutation(mutation)}
+      subtitleLineCount={2}
+      leading={<IconCircle icon={icon} tone={tone} />}
+    />
+  );
 }

@@ -56,7 +56,16 @@ export function RejectedMutationCard({ mutation }: MutationRowProps): ReactNode 
           </Text>
         ))}
         {rejection && (
-          <Banner icon={CircleAlert} tone="red" title={translateErrorCode(rejection.code)} />
+          <Banner
+            icon={CircleAlert}
+            tone="red"
+            title={translateErrorCode(rejection.code)}
+            message={
+              rejection.code === 'clinic_read_only'
+                ? t('sync.unsent.sentAfterActivation')
+                : undefined
+            }
+          />
         )}
         <XStack flexWrap="wrap" justifyContent="flex-end" gap="sm">
           <Button

@@ -110,12 +110,16 @@ export function useRecordText(): RecordText {
   }
 
   function describeMutation(mutation: Mutation): { title: string; subtitle: string } {
-    const { entity, action, queuedAt } = mutation;
-    const time = formatTimestamp(queuedAt);
+    const { entity, action, record, queuedAt } = mutation;
     const hasActionInTitle = entity === 'photo' || entity === 'profile';
+    const details = [
+      entity === 'transaction' && record.patient_name,
+      !hasActionInTitle && t(`sync.mutations.${entity}.${action}`),
+      formatTimestamp(queuedAt),
+    ];
     return {
       title: describeRecord(mutation).join(' · '),
-      subtitle: hasActionInTitle ? time : `${t(`sync.mutations.${entity}.${action}`)} · ${time}`,
+      subtitle: details.filter(Boolean).join(' · '),
     };
   }
 

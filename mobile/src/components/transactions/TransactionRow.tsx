@@ -62,13 +62,10 @@ export function TransactionRow({ transaction, groupedBy }: TransactionRowProps):
           )}
           <AttachmentIndicators record={transaction} hasNote={Boolean(transaction.note)} />
         </XStack>
-        {syncStatus ? (
-          <SyncBadge status={syncStatus} />
-        ) : (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {[...details, getByline(transaction.created_by)].filter(Boolean).join(' · ')}
-          </Text>
-        )}
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {[...details, getByline(transaction.created_by)].filter(Boolean).join(' · ')}
+        </Text>
+        {syncStatus && <SyncBadge status={syncStatus} />}
       </YStack>
       <Text
         isTabular

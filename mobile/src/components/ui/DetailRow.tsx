@@ -17,23 +17,17 @@ export interface DetailRowProps {
   onPress?: () => void;
 }
 
-/** One field of a record on its detail screen. */
+/** One field of a record on its detail screen. A long value moves below its label. */
 export function DetailRow({ icon, label, value, onPress }: DetailRowProps): ReactNode {
   const content = (
     <>
       <Icon icon={icon} color="textSecondary" size={18} />
-      <Text color="textSecondary" style={{ maxWidth: '50%', flexShrink: 0 }}>
-        {label}
-      </Text>
-      <Text
-        flex={1}
-        weight="medium"
-        align="right"
-        color={onPress ? 'primary' : 'text'}
-        style={{ minWidth: 0 }}
-      >
-        {value}
-      </Text>
+      <XStack flex={1} flexWrap="wrap" justifyContent="space-between" columnGap="md" rowGap={2}>
+        <Text color="textSecondary">{label}</Text>
+        <Text weight="medium" color={onPress ? 'primary' : 'text'} style={{ maxWidth: '100%' }}>
+          {value}
+        </Text>
+      </XStack>
     </>
   );
   return onPress ? (

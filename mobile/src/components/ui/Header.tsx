@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hideToast } from '@/stores/toast';
+import { hideToast, useToastStore } from '@/stores/toast';
 
 import { IconButton } from './IconButton';
 import { closeScreen } from './navigation';
@@ -52,9 +52,9 @@ export interface StackHeaderProps {
 export function StackHeader({ title, isForm = false, actions }: StackHeaderProps): ReactNode {
   const { t } = useTranslation();
 
-  // The previous screen's toast would cover a field or the keypad.
+  // The previous screen's toast would cover a form's fields, and its Undo would seem to apply here.
   useEffect(() => {
-    if (isForm) {
+    if (isForm || useToastStore.getState().toast?.action) {
       hideToast();
     }
   }, [isForm]);

@@ -79,7 +79,7 @@ export function Keypad({
           {keys.map(renderKey)}
         </YStack>
       ))}
-      <YStack flex={1} gap={gap}>
+      <YStack flex={1} minWidth={76} gap={gap}>
         {renderKey('backspace')}
         {renderKey('plus')}
         <Touchable

@@ -1,7 +1,9 @@
 import { PortalProvider } from '@tamagui/portal';
-import { type ReactNode, useEffect, useId } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect, useId, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
+
+const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /** The open sheets, in the order in which they opened. */
 const useSheetStack = create<{ sheetIds: string[] }>(() => ({ sheetIds: [] }));
@@ -21,6 +23,21 @@ export function useSheetStackEntry(isOpen: boolean): { isTopmost: boolean } {
   return { isTopmost: useSheetStack(({ sheetIds }) => sheetIds.at(-1) === sheetId) };
 }
 
+/** Absorbs the second tap of a double tap whose first tap closed the sheet. */
+function TouchBlocker({ isSheetOpen }: { isSheetOpen: boolean }): ReactNode {
+  const [isBlocking, setIsBlocking] = useState(false);
+  if (isSheetOpen && !isBlocking) {
+    setIsBlocking(true);
+  }
+  useEffect(() => {
+    if (isBlocking && !isSheetOpen) {
+      const timer = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_INTERVAL_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [isBlocking, isSheetOpen]);
+  return isBlocking && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}
+
 export interface SheetProviderProps {
   children: ReactNode;
 }
@@ -30,12 +47,13 @@ export interface SheetProviderProps {
  * Tamagui marks a sheet as modal only in a browser.
  */
 export function SheetProvider({ children }: SheetProviderProps): ReactNode {
-  const isCovered = useSheetStack(({ sheetIds }) => sheetIds.length > 0);
+  const isSheetOpen = useSheetStack(({ sheetIds }) => sheetIds.length > 0);
   return (
     <PortalProvider shouldAddRootHost>
-      <View collapsable={false} aria-hidden={isCovered} style={{ flex: 1 }}>
+      <View collapsable={false} aria-hidden={isSheetOpen} style={{ flex: 1 }}>
         {children}
       </View>
+      <TouchBlocker isSheetOpen={isSheetOpen} />
     </PortalProvider>
   );
 }

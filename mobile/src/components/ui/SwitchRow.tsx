@@ -27,7 +27,7 @@ export function SwitchRow({ value, onChange, ...props }: SwitchRowProps): ReactN
         <View aria-hidden style={{ pointerEvents: 'none' }}>
           <Switch
             value={value}
-            trackColor={{ false: palette.textSecondary, true: palette.primary }}
+            trackColor={{ false: palette.switchTrack, true: palette.primary }}
             thumbColor={palette.onMedia}
           />
         </View>

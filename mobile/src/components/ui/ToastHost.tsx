@@ -43,6 +43,7 @@ export function ToastHost(): ReactNode {
 
   return (
     <Animated.View
+      testID="toast"
       entering={FadeIn.duration(150)}
       style={{
         position: 'absolute',

@@ -43,6 +43,7 @@ export const charges = {
   entry: {
     payment: 'Pays for {{label}}',
     refund: 'Refund of {{label}}',
+    leftWithoutPayment: '{{amount}} left without this payment',
     excess: '{{amount}} more than is left',
     fillRemainder: 'Fill in',
     fillRemainderLabel: 'Fill in the remaining {{amount}}',

@@ -13,6 +13,7 @@ export const sync = {
       title: 'Everything is sent',
       message: 'Entries made without a connection wait here until they reach the clinic.',
     },
+    sentAfterActivation: 'This is sent automatically once the clinic is activated.',
     review: 'Review',
     discard: 'Discard',
     discardTitle: 'Discard this entry?',

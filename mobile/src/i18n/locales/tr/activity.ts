@@ -37,8 +37,8 @@ export const activity = {
     },
   },
   patient: {
-    create: '{{name}} adlı hastayı ekledi',
-    update: '{{name}} adlı hastanın kartını güncelledi',
+    create: 'bir hasta ekledi: {{name}}',
+    update: 'bir hasta kartını güncelledi: {{name}}',
   },
   deletedPatient: {
     create: 'sonradan silinen bir hastayı ekledi',

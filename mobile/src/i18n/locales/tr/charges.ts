@@ -42,6 +42,7 @@ export const charges = {
   entry: {
     payment: '{{label}} ödemesi',
     refund: '{{label}} iadesi',
+    leftWithoutPayment: 'Bu ödeme hariç kalan {{amount}}',
     excess: 'Kalandan {{amount}} fazla',
     fillRemainder: 'Kalanı yaz',
     fillRemainderLabel: 'Kalanı yaz: {{amount}}',

@@ -17,6 +17,7 @@ export const sync = {
       title: 'Her şey gönderildi',
       message: 'Bağlantı yokken girilen kayıtlar, kliniğe ulaşana kadar burada bekler.',
     },
+    sentAfterActivation: 'Klinik etkinleştirilince kendiliğinden gönderilecek.',
     review: 'İncele',
     discard: 'Sil',
     discardTitle: 'Girdikleriniz gönderilmeden silinsin mi?',
@@ -47,8 +48,8 @@ export const sync = {
     title: 'Bunu bir ekip arkadaşınız da değiştirdi',
     message:
       '“{{name}}” kaydı, düzenlemeniz ulaşmadan önce değiştirilmiş. Hangisinin kalacağını seçin.',
-    mine: 'Sizin girdiğiniz',
-    theirs: 'Onun girdiği',
+    mine: 'Sizinki',
+    theirs: 'Onunki',
     both: 'İkisi de kalsın',
     empty: 'Boş',
     submit: 'Seçileni kaydet',
