@@ -43,6 +43,7 @@ test('a new shortcut records its amount from Quick Entry', async ({ page, admin 
   await page.getByRole('tab', { name: 'Today' }).click();
 
   await getButton(page, 'New transaction').click();
+  await getButton(page, 'Save').waitFor();
   await getButton(page, /^Consultation/).click();
   await getButton(page, 'Save').click();
 

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ConflictSheet } from '@/components/sync/ConflictSheet';
+import { isFormRoute } from '@/components/ui/navigation';
 import { useOpenChargesSubscription } from '@/hooks/useCharges';
 import { useMe } from '@/hooks/useMe';
 import { useNotificationTaps } from '@/hooks/useNotifications';
@@ -19,10 +20,6 @@ const ADMIN_ROUTE_NAMES = [
   'staff/[id]',
   'security/delete-clinic',
 ];
-
-function isFormRoute(routeName: string): boolean {
-  return routeName.endsWith('/new') || routeName.endsWith('/edit');
-}
 
 export default function AppLayout(): ReactNode {
   const { isAdmin } = useMe();

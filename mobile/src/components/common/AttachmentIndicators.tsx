@@ -1,6 +1,6 @@
 import { XStack } from '@tamagui/stacks';
 import ImageIcon from 'lucide-react-native/icons/image';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,7 +25,7 @@ export function AttachmentIndicators({ record, hasNote }: AttachmentIndicatorsPr
   }
   return (
     <XStack role="img" aria-label={labels.join(', ')} gap="xs">
-      {hasNote && <Icon icon={NotebookPen} color="textSecondary" size={13} />}
+      {hasNote && <Icon icon={StickyNote} color="textSecondary" size={13} />}
       {photoCount > 0 && <Icon icon={ImageIcon} color="textSecondary" size={13} />}
     </XStack>
   );

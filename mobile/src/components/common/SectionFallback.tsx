@@ -1,10 +1,11 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Row';
 import { SkeletonRows } from '@/components/ui/Skeleton';
@@ -33,7 +34,12 @@ export function SectionFallback({ query }: SectionFallbackProps): ReactNode {
           title={t('errors.loadFailed')}
           leading={<IconCircle icon={TriangleAlert} tone="red" />}
           trailing={
-            <Button isCompact variant="text" label={t('common.retry')} onPress={query.refetch} />
+            <IconButton
+              icon={RotateCw}
+              label={t('common.retry')}
+              color="primary"
+              onPress={query.refetch}
+            />
           }
         />
       </RowGroup>

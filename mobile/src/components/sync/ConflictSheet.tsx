@@ -1,9 +1,11 @@
+import { usePathname } from 'expo-router';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { IconCircle } from '@/components/ui/IconCircle';
+import { isFormRoute } from '@/components/ui/navigation';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useUnsentMutations } from '@/hooks/useMutationQueue';
@@ -53,9 +55,10 @@ function ConflictForm({ mutation }: { mutation: Mutation }): ReactNode {
   );
 }
 
-/** Opens over any screen as soon as the server reports that an edit conflicts. */
+/** Opens as soon as the server reports that an edit conflicts, unless that would interrupt a form. */
 export function ConflictSheet(): ReactNode {
   const { t } = useTranslation();
+  const isFormOpen = isFormRoute(usePathname());
   const postponedIds = useConflictSheetStore((state) => state.postponedIds);
   const conflict = useUnsentMutations().find(
     (mutation) => isConflict(mutation) && !postponedIds.includes(mutation.id),
@@ -67,7 +70,7 @@ export function ConflictSheet(): ReactNode {
   }
   return (
     <Sheet
-      isOpen={conflict !== undefined}
+      isOpen={conflict !== undefined && !isFormOpen}
       onClose={() => conflict && postponeConflict(conflict.id)}
       title={t('sync.conflict.title')}
       icon={<IconCircle icon={GitCompareArrows} tone="amber" size={48} />}

@@ -27,6 +27,9 @@ export function RejectedMutationCard({ mutation }: MutationRowProps): ReactNode 
   const { describeField } = useRecordText();
   const { entity, action, record, previousValues, rejection } = mutation;
   const hasForm = action !== 'delete' && entity !== 'profile';
+  // Of all deleted records, only a transaction can be restored.
+  const isRecordGone = rejection?.code === 'not_found' && entity !== 'transaction';
+  const canResend = !isConflict(mutation) && !isRecordGone;
   const refusedFields = ENTITY_CONFIGS[entity].writableFields.filter(
     (field) => field in previousValues || field === rejection?.field,
   );
@@ -74,13 +77,14 @@ export function RejectedMutationCard({ mutation }: MutationRowProps): ReactNode 
             label={t('sync.unsent.discard')}
             onPress={confirmDiscard}
           />
-          {isConflict(mutation) ? (
+          {isConflict(mutation) && (
             <Button
               isCompact
               label={t('sync.unsent.review')}
               onPress={() => reopenConflict(mutation.id)}
             />
-          ) : (
+          )}
+          {canResend && (
             <>
               {hasForm && (
                 <Button

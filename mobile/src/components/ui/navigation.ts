@@ -13,6 +13,10 @@ export function closeScreen(): void {
   }
 }
 
+export function isFormRoute(path: string): boolean {
+  return path.endsWith('/new') || path.endsWith('/edit');
+}
+
 /** useLocalSearchParams decodes a value a second time, which would corrupt "%20 indirim". */
 export function escapeRouteParam(text: string): string {
   return text.replaceAll('%', '%25');

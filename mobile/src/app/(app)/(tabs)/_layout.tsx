@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { TabBar, TABS } from '@/components/common/TabBar';
 
 // While hidden, these tabs run no effects, so a save neither refetches nor re-renders them.
-const PAUSED_WHEN_HIDDEN = ['patients', 'reports'];
+// A tab with a FlashList must not be listed: it throws if its data shrinks while it is paused.
+const PAUSED_WHEN_HIDDEN = ['reports'];
 
 export default function TabsLayout(): ReactNode {
   return (
