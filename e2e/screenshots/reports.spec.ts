@@ -35,6 +35,9 @@ test('each period', async ({ page, t, openReports, captureScreen }) => {
   }
 
   await getButton(page, t('reports.previousPeriod')).click();
+  await page.getByRole('radio', { name: 'EUR net' }).click();
+  await captureScreen('reports-year-complete');
+
   await dragOnChart(page, t('reports.chart.title'), { x: 40, y: 0 });
   await captureScreen('reports-tooltip');
 });

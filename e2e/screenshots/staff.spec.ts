@@ -35,6 +35,7 @@ test('members in each state', async ({ page, t, admin, assistant, openApp, captu
 
   for (const [state, name] of Object.entries({
     'last-admin': /^Selin/,
+    invited: /^Can/,
     'invitation-failed': /^Zeynep/,
     deactivated: /^Mert/,
     active: /^Elif/,

@@ -9,4 +9,4 @@ export const CURVE_COLORS: Record<CurveName, ColorName> = {
   previousIncome: 'textSecondary',
 };
 
-export const DASHED_STROKE = { strokeWidth: 1.25, strokeDasharray: [4, 4], strokeOpacity: 0.65 };
+export const DASHED_STROKE = { strokeWidth: 1.25, strokeDasharray: [4, 4], strokeOpacity: 0.45 };

@@ -25,6 +25,8 @@ const TYPE_ICONS = { income: ArrowDownLeft, expense: ArrowUpRight };
 // The rows move below the ring if there is no room beside it for a label and an amount.
 const MIN_LABEL_WIDTH = 122;
 const AMOUNT_CHARACTER_WIDTH = 7.5;
+// Less than a character's width, because a label can take two lines.
+const LABEL_WIDTH_PER_CHARACTER = 5;
 
 export interface OperationSectionProps extends ReportSectionProps {
   type: TransactionType;
@@ -63,6 +65,10 @@ export function OperationSection({
   const rowProps = { total, currency, onPress: handleSlicePress };
   const amountWidth = formatMoney(total, currency).length * AMOUNT_CHARACTER_WIDTH;
   const slices = buildOperationSlices(operations, shortcuts);
+  const labelWidth = Math.max(
+    MIN_LABEL_WIDTH,
+    ...slices.map((slice) => (slice.operations[0].label?.length ?? 0) * LABEL_WIDTH_PER_CHARACTER),
+  );
   const lastSlice = slices[slices.length - 1];
   const title = t(`reports.operations.${type}`);
   return (
@@ -77,7 +83,7 @@ export function OperationSection({
         <OperationRing slices={slices}>
           <Icon icon={TYPE_ICONS[type]} color="textSecondary" size={24} />
         </OperationRing>
-        <YStack flexGrow={1} flexShrink={1} flexBasis={(MIN_LABEL_WIDTH + amountWidth) * fontScale}>
+        <YStack flexGrow={1} flexShrink={1} flexBasis={(labelWidth + amountWidth) * fontScale}>
           {slices.map((slice) => (
             <OperationRow key={slice.tone} slice={slice} {...rowProps} />
           ))}

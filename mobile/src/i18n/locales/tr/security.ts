@@ -4,7 +4,7 @@ export const security = {
     heading: 'Bu telefon',
     title: 'Uygulama kilidi',
     hint: 'Yüz, parmak izi veya şifre',
-    footnote: 'Kilit kapalı olsa da klinik verileri son uygulamalar ekranında görünmez.',
+    footnote: 'Kilidi kullanmasanız da klinik verileri son uygulamalar ekranında görünmez.',
     timeout: 'Kilitlenme süresi',
     immediately: 'Hemen',
     minutes_one: '{{count}} dakika',
