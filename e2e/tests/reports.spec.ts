@@ -71,8 +71,9 @@ test('an operation whose label has a percent sign opens its transactions', async
   await admin.createTransaction({ operation_label: '%20 indirim', amount: '70.00' });
   await openReports(page, admin);
 
-  await getButton(page, /^%20 indirim/).click();
+  await getButton(page, /^%20 indirim 1 transaction/).click();
 
+  await expect(page.getByRole('tablist')).toBeHidden();
   await expect(getButton(page, /by Selin.*\+₺70/)).toBeVisible();
 });
 
