@@ -82,3 +82,18 @@ test('leaving a changed entry asks before discarding it', async ({ page, admin }
 
   await expect(getVisibleText(page, 'Nothing recorded yet')).toBeVisible();
 });
+
+test('a second tap on a tab scrolls its screen to the top', async ({ page, admin }) => {
+  for (let index = 0; index < 10; index += 1) {
+    await admin.createTransaction();
+  }
+  await signIn(page, admin);
+  await getButton(page, 'See all').waitFor();
+  await getButton(page, /^Set up rent and salaries/).scrollIntoViewIfNeeded();
+  const trialBanner = getVisibleText(page, /^Free trial/);
+  await expect(trialBanner).not.toBeInViewport();
+
+  await page.getByRole('tab', { name: 'Today' }).click();
+
+  await expect(trialBanner).toBeInViewport();
+});

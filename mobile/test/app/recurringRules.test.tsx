@@ -54,6 +54,7 @@ it('saves a monthly expense from today, for administrators only, by default', as
 });
 
 it('ends on the list when a rule is added from Today', async () => {
+  server.me.clinic.status = 'trial';
   await renderApp('/');
   await pressButton(/^Set up rent and salaries/);
   await fillRequiredFields();

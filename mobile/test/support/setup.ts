@@ -27,8 +27,17 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
 jest.mock('expo-crypto', () => jest.requireActual('../fakes/expoCrypto'));
 jest.mock('socket.io-client', () => jest.requireActual('../fakes/socket'));
 
+/** A fake timer that a new fake clock drops would leave its query root marked as refetching. */
+async function flushFakeTimers() {
+  const areTimersFake = 'clock' in setTimeout;
+  if (areTimersFake) {
+    await jest.advanceTimersByTimeAsync(1_000);
+  }
+}
+
 beforeEach(async () => {
   await stopApp();
+  await flushFakeTimers();
   await AsyncStorage.clear();
   setServices(createFakeServices());
   server.reset();

@@ -113,9 +113,7 @@ export function EntryForm({
         paddingHorizontal="lg"
         paddingTop={14}
         paddingBottom={Math.max(insets.bottom, space.md)}
-        marginHorizontal={-1}
-        borderWidth={1}
-        borderBottomWidth={0}
+        borderTopWidth={1}
         borderColor="border"
         borderTopLeftRadius="sheet"
         borderTopRightRadius="sheet"

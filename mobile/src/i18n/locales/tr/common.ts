@@ -1,5 +1,4 @@
 export const common = {
-  add: 'Ekle',
   back: 'Geri',
   cancel: 'Vazgeç',
   clearSearch: 'Aramayı temizle',
