@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { YStack } from '@tamagui/stacks';
 import Check from 'lucide-react-native/icons/check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 
 import { ReadOnlyBanner } from '@/components/common/ReadOnlyBanner';
 import { UnsentUploadRow } from '@/components/photos/UnsentUploadRow';
@@ -67,11 +67,11 @@ export default function UnsentScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader title={t('sync.unsent.title')} />
-      <FlashList
+      {/* Rows leave quickly here, and FlashList throws if a removed row reports its layout. */}
+      <FlatList
         data={pending}
         keyExtractor={({ id }) => id}
         contentContainerStyle={useContentPadding()}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
         renderItem={({ item, index }) => (
           <RowGroupItem isFirst={index === 0} isLast={index === pending.length - 1}>
