@@ -158,13 +158,14 @@ test('a photo list that is unavailable', async ({ page, t, admin, openApp, captu
   await openApp(admin);
   await page.route(LIST_URL, failRequest);
   await page.goto(`/patients/${patient.id}`);
-  await getVisibleText(page, t('photos.listFailed')).scrollIntoViewIfNeeded();
+  // A refetch remounts the banner. Unlike scrollIntoViewIfNeeded, hover retries after that.
+  await getVisibleText(page, t('photos.listFailed')).hover();
   await captureScreen('photos-list-failed');
 
   await page.unroute(LIST_URL);
   await goOffline(page);
   await getButton(page, /^Consultation/).click();
-  await getVisibleText(page, t('photos.listOffline')).scrollIntoViewIfNeeded();
+  await getVisibleText(page, t('photos.listOffline')).hover();
   await captureScreen('photos-list-offline');
 });
 

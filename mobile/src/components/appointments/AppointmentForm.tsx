@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +14,6 @@ import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useMe } from '@/hooks/useMe';
-import { hideToast } from '@/stores/toast';
 import { enqueuePhotos } from '@/sync/uploadQueue';
 import { isSameTimeRange } from '@/utils/appointmentTimes';
 
@@ -45,9 +44,6 @@ export function AppointmentForm({ appointment, isNew, onSave }: AppointmentFormP
   const { control } = form;
   const { confirmTime, sheetProps } = useOverlapCheck();
   const { submitForm, isSaving, isSaved } = useFormSubmit(form, saveValues);
-
-  // The previous booking's toast would lie over the fields.
-  useEffect(hideToast, []);
 
   async function saveValues(values: AppointmentValues): Promise<boolean> {
     const editedAppointment = applyAppointmentValues(appointment, values);

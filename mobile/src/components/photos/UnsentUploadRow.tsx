@@ -54,7 +54,14 @@ export function UnsentUploadRow({ upload }: UnsentUploadRowProps): ReactNode {
       />
       {failure && (
         <YStack gap="sm" paddingHorizontal="lg" paddingBottom="md">
-          <Banner icon={CircleAlert} tone="red" title={translateUploadFailure(failure)} />
+          <Banner
+            icon={CircleAlert}
+            tone="red"
+            title={translateUploadFailure(failure)}
+            message={
+              failure === 'clinic_read_only' ? t('sync.unsent.sentAfterActivation') : undefined
+            }
+          />
           <XStack flexWrap="wrap" justifyContent="flex-end" gap="sm">
             <Button
               isCompact
