@@ -108,7 +108,7 @@ it('cancels the reminders when the preference is turned off', async () => {
   await signIn();
   preferences.reminders = false;
 
-  await invalidateRoot('notificationPreferences');
+  void invalidateRoot('notificationPreferences');
 
   expect(await listScheduledReminders()).toEqual([]);
 });
@@ -201,7 +201,7 @@ describe("the server's reminder", () => {
     await emitServerReminder();
 
     server.getCollection('appointments').add(appointment);
-    await invalidateRoot('appointments');
+    void invalidateRoot('appointments');
 
     expect(await listScheduledReminders()).toEqual([]);
   });
