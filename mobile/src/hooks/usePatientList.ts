@@ -32,7 +32,7 @@ export interface PatientListResult {
   patients: Patient[];
   /** Unless it is `complete`, the server may know matches that the offline index lacks. */
   status: 'complete' | 'loading' | 'offline' | 'failed';
-  /** Whether the phone has any patient data to search. */
+  /** Whether the phone has patient data to search. */
   hasData: boolean;
   query: UseInfiniteQueryResult;
   loadNextPage: () => void;

@@ -19,7 +19,7 @@ it.each([
   ['en', '₺1,500 income', 'Consultation · Cash · by Elif', income],
   ['tr', '₺1.500 gelir', 'Consultation · Nakit · Elif', income],
   ['en', 'Surgery rescheduled', 'Mon, 25 Jan · 00:30–03:00 · by Elif', move],
-  ['tr', 'Ameliyat saati değişti', '25 Oca Pzt · 00:30–03:00 · Elif', move],
+  ['tr', 'Ameliyat zamanı değişti', '25 Oca Pzt · 00:30–03:00 · Elif', move],
   ['en', 'Consultation reminder', 'Fri, 22 Jan · 10:00–11:00', reminder],
   ['tr', 'Muayene hatırlatması', '22 Oca Cum · 10:00–11:00', reminder],
   ['en', 'End of day · 22 Jan', 'No transactions were recorded.', emptySummary],

@@ -22,7 +22,7 @@ from vezne.patients.models import Patient
 from vezne.shortcuts.models import Shortcut
 from vezne.transactions.models import Transaction
 
-HISTORY_DAYS = 400
+HISTORY_DAYS = 760
 FUTURE_DAYS = 21
 DEPOSIT = Decimal("600.00")
 # What a patient from these countries sends to cover DEPOSIT.
