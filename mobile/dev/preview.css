@@ -49,3 +49,12 @@ body:has([data-testid='lock-cover']) > :not(#root) {
 [role='img'][style*='touch-action'] {
   touch-action: pan-y !important;
 }
+
+/*
+ * A phone keeps a covered screen laid out. In a browser the navigators set display: none, so lists
+ * would measure every row as 0 high, render all of them and lose their scroll position.
+ */
+#root [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
