@@ -35,6 +35,8 @@ export function buildWebServers(serverOptions: string) {
     {
       cwd,
       command: `poetry -C server run python -m dev --host 127.0.0.1 --port ${API_PORT} ${serverOptions}`,
+      // Otherwise the 20:00 summary could arrive in the middle of any test.
+      env: { SCHEDULER_ENABLED: 'false' },
       url: `${API_URL}/health`,
       timeout: 180_000,
     },
