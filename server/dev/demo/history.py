@@ -157,7 +157,10 @@ class HistoryBuilder:
 
     def choose_patient(self, country: str, created_at: datetime) -> Patient:
         phone_prefix, first_names, last_names = PATIENT_ORIGINS[country]
-        name = " ".join(self.random.choice(names.split()) for names in (first_names, last_names))
+        names = [f"{first} {last}" for first in first_names.split() for last in last_names.split()]
+        unused_names = [name for name in names if name not in self.patients]
+        # Local patients return. A patient from abroad has one surgery.
+        name = self.random.choice(names if country == "TR" else unused_names or names)
         if name not in self.patients:
             self.patients[name] = Patient(
                 **self.build_common_fields(created_at),

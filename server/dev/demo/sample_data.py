@@ -17,14 +17,46 @@ PATIENT_ORIGINS = {
         "Ayşe Çağrı İpek İsmail Zeynep Emre Şule Ömer Gökhan Deniz Burak Ülkü Kerem Nazlı",
         "Işık Öztürk Şahin Kaya Çelik Arslan Doğan Koç Güneş Aksoy Erdem Yalçın Ünal",
     ),
-    "DE": ("+491510000", "Jonas Lukas Felix Jürgen Mia Tobias", "Weber Müller Braun Krüger Vogel"),
-    "GB": ("+44740000", "Harry Oliver Amelia Callum Jack", "Bennett Hughes Clarke Walsh Reid"),
-    "FR": ("+3360000", "Chloé Théo Hugo Benoît Inès", "Martin Lefèvre Moreau Girard"),
-    "IT": ("+39320000", "Luca Matteo Giulia Davide", "Romano Ricci Conti Greco"),
-    "NL": ("+3161000", "Sanne Daan Bram Thijs", "Bakker Visser Smit Jansen"),
-    "PL": ("+4851200", "Łukasz Michał Paweł", "Wójcik Nowak Kołodziej"),
-    "JO": ("+96279000", "Omar Yousef Tariq", "Haddad Nasser Khalil"),
-    "US": ("+1202555", "Ethan Mason Tyler Noah", "Brooks Carter Reyes Foster"),
+    "DE": (
+        "+491510000",
+        "Jonas Lukas Felix Jürgen Mia Tobias Stefan Moritz",
+        "Weber Müller Braun Krüger Vogel Hartmann Lang Becker",
+    ),
+    "GB": (
+        "+44740000",
+        "Harry Oliver Amelia Callum Jack Liam Owen Rhys",
+        "Bennett Hughes Clarke Walsh Reid Turner Shaw Mills",
+    ),
+    "FR": (
+        "+3360000",
+        "Chloé Théo Hugo Benoît Inès Julien Mathis Rémi",
+        "Martin Lefèvre Moreau Girard Roux Blanc Faure Perrin",
+    ),
+    "IT": (
+        "+39320000",
+        "Luca Matteo Giulia Davide Marco Paolo Enzo Fabio",
+        "Romano Ricci Conti Greco Bruno Gallo Costa Marino",
+    ),
+    "NL": (
+        "+3161000",
+        "Sanne Daan Bram Thijs Joost Ruben Niels Sven",
+        "Bakker Visser Smit Jansen Mulder Bos Dekker Vos",
+    ),
+    "PL": (
+        "+4851200",
+        "Łukasz Michał Paweł Jakub Marek Tomasz Piotr Rafał",
+        "Wójcik Nowak Kołodziej Mazur Zając Król Dudek Sikora",
+    ),
+    "JO": (
+        "+96279000",
+        "Omar Yousef Tariq Sami Karim Zaid Faris Rami",
+        "Haddad Nasser Khalil Mansour Saleh Hamdan Darwish Awad",
+    ),
+    "US": (
+        "+1202555",
+        "Ethan Mason Tyler Noah Ryan Dylan Austin Logan",
+        "Brooks Carter Reyes Foster Hayes Miller Parker Sullivan",
+    ),
 }
 
 CLINICAL_NOTES = (
