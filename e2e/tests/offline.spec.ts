@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getButton, getVisibleText, pressDigits, signIn, waitForCacheSave } from '../support/app';
 import { expireTrial, runSql } from '../support/database';
+import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { goOffline, goOnline } from '../support/network';
 
@@ -89,9 +90,9 @@ test('an offline edit stays visible when the refetch ends before the replay', as
   await goOffline(page);
   await editAmount(page, '150');
   await admin.createTransaction({ operation_label: 'Refetched', currency: 'EUR' });
-  await page.route(`**/transactions/${id}`, (route) => route.fulfill({ status: 503 }));
+  await page.route(`${API_URL}/transactions/${id}`, (route) => route.fulfill({ status: 503 }));
   await goOnline(page);
-  await page.reload();
+  await page.goto('/');
   await getButton(page, /^Refetched/).waitFor();
   await expect(getButton(page, /^Consultation .* Pending sync \+₺150$/)).toBeVisible();
 

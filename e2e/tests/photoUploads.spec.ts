@@ -69,7 +69,7 @@ test('an offline patient, payment and photos reach a teammate after a restart', 
 
   await goOnline(page);
 
-  await getButton(secondPage, /Chloé Martin/).click();
+  await getButton(secondPage, /^Chloé Martin/).click();
   await expect(getButton(secondPage, /by Elif \+₺900/)).toBeVisible();
   await expect(getButton(secondPage, UPLOADED_TILE)).toHaveCount(3);
   await expectImageLoaded(getButton(secondPage, UPLOADED_TILE).first(), 384);
