@@ -12,7 +12,7 @@ import { CurrencyField } from '@/components/common/CurrencyField';
 import { ErrorBanner } from '@/components/common/ErrorBanner';
 import { Button } from '@/components/ui/Button';
 import { escapeRouteParam } from '@/components/ui/navigation';
-import { EMAIL_INPUT_PROPS, FormTextField } from '@/components/ui/TextField';
+import { EMAIL_INPUT_PROPS, FormTextField, NAME_INPUT_PROPS } from '@/components/ui/TextField';
 import { type RegistrationDetails, useCodeRequest } from '@/hooks/useAuth';
 import { buildEmailRules, buildTextRules } from '@/i18n/validationRules';
 import { CURRENCIES } from '@/utils/money';
@@ -45,6 +45,7 @@ export function RegistrationForm(): ReactNode {
   return (
     <>
       <FormTextField
+        {...NAME_INPUT_PROPS}
         control={control}
         name="name"
         rules={buildTextRules({
@@ -53,13 +54,11 @@ export function RegistrationForm(): ReactNode {
         })}
         label={t('auth.register.clinicName')}
         icon={Hospital}
-        autoCapitalize="words"
         autoComplete="organization"
-        enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus('admin_name')}
       />
       <FormTextField
+        {...NAME_INPUT_PROPS}
         control={control}
         name="admin_name"
         rules={buildTextRules({
@@ -68,10 +67,7 @@ export function RegistrationForm(): ReactNode {
         })}
         label={t('auth.register.adminName')}
         icon={UserRound}
-        autoCapitalize="words"
         autoComplete="name"
-        enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus('email')}
       />
       <FormTextField

@@ -5,7 +5,7 @@ import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_LENGTHS } from '@/api/generated/limits';
-import { FormTextField } from '@/components/ui/TextField';
+import { FormTextField, NAME_INPUT_PROPS } from '@/components/ui/TextField';
 import { useMe } from '@/hooks/useMe';
 import { buildTextRules } from '@/i18n/validationRules';
 import { formatPhone, inferCountry, isInternationalPhone, normalizePhone } from '@/utils/phone';
@@ -54,6 +54,7 @@ export function NameAndPhoneFields({ form, isNew }: NameAndPhoneFieldsProps): Re
   return (
     <>
       <FormTextField
+        {...NAME_INPUT_PROPS}
         control={form.control}
         name="full_name"
         rules={buildTextRules({
@@ -63,11 +64,8 @@ export function NameAndPhoneFields({ form, isNew }: NameAndPhoneFieldsProps): Re
         label={t('patients.fields.full_name')}
         icon={UserRound}
         autoFocus={isNew}
-        autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('phone')}
       />
       <FormTextField

@@ -9,7 +9,7 @@ import { MAX_LENGTHS } from '@/api/generated/limits';
 import { useLanguageOptions } from '@/components/more/useLanguageOptions';
 import { Field } from '@/components/ui/Field';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { EMAIL_INPUT_PROPS, FormTextField } from '@/components/ui/TextField';
+import { EMAIL_INPUT_PROPS, FormTextField, NAME_INPUT_PROPS } from '@/components/ui/TextField';
 import { buildEmailRules, buildTextRules } from '@/i18n/validationRules';
 
 export interface InvitationValues {
@@ -31,6 +31,7 @@ export function InvitationFields({ form }: InvitationFieldsProps): ReactNode {
   return (
     <>
       <FormTextField
+        {...NAME_INPUT_PROPS}
         control={control}
         name="name"
         rules={buildTextRules({
@@ -39,10 +40,7 @@ export function InvitationFields({ form }: InvitationFieldsProps): ReactNode {
         })}
         label={t('staff.invite.name')}
         icon={UserRound}
-        autoCapitalize="words"
         autoComplete="off"
-        enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => setFocus('email')}
       />
       <FormTextField

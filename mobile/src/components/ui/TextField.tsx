@@ -17,6 +17,13 @@ import { TextInput, type TextInputProps } from './TextInput';
 export type TextFieldProps = Omit<FieldProps, 'children'> &
   Omit<TextInputProps, 'onFocus' | 'onBlur'> & { icon?: LucideIcon };
 
+/** For a name input whose onSubmitEditing focuses the next input; the keyboard stays open. */
+export const NAME_INPUT_PROPS = {
+  autoCapitalize: 'words',
+  enterKeyHint: 'next',
+  submitBehavior: 'submit',
+} as const;
+
 export const EMAIL_INPUT_PROPS = {
   inputMode: 'email',
   autoCapitalize: 'none',
