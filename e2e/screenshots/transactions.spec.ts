@@ -47,6 +47,8 @@ test('list and filters', async ({ page, t, openApp, captureScreen }) => {
   await goOffline(page);
   await page.getByRole('searchbox').fill('Hair');
   await getButton(page, t('common.offline')).waitFor();
+  await getButton(page, t('transactions.filters.clear')).waitFor();
+  await getButton(page, ANY_ROW).first().waitFor();
   await captureScreen('transactions-offline');
 
   await page.getByRole('searchbox').fill('Zirconium');

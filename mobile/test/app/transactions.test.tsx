@@ -74,6 +74,17 @@ describe('the list', () => {
     });
   });
 
+  it('does not request the previous search text after the filters are cleared', async () => {
+    await renderApp('/transactions?currency=EUR&q=Botox');
+    await screen.findByText('No matching transactions');
+
+    await pressButton('Show all transactions');
+    await screen.findByText('No transactions yet');
+
+    const sentParams = server.listRequests('GET /transactions').map(({ params }) => params);
+    expect(sentParams).not.toContainEqual({ q: 'Botox', cursor: null });
+  });
+
   it('shows only the queued entries that match the filters', async () => {
     server.setHandler('POST /transactions', () => null);
     await renderApp('/transactions?currency=EUR');

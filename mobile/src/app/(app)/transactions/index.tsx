@@ -20,7 +20,10 @@ export default function TransactionsScreen(): ReactNode {
   const params = useLocalSearchParams<TransactionRouteParams>();
   const [chipFilters, setChipFilters] = useState(() => parseTransactionFilters(params));
   const [searchText, setSearchText] = useState(params.q ?? '');
-  const filters = { ...chipFilters, q: useDebouncedValue(searchText.trim()) || undefined };
+  const debouncedText = useDebouncedValue(searchText.trim());
+  // Clearing skips the debounce, so that the previous text is not requested again.
+  const appliedText = searchText === '' ? '' : debouncedText;
+  const filters = { ...chipFilters, q: appliedText || undefined };
 
   function clearFilters(): void {
     setChipFilters({});
