@@ -37,6 +37,7 @@ export interface SwipeableRowProps {
 export function SwipeableRow({ itemKey, actions, children }: SwipeableRowProps): ReactNode {
   const row = useRef<SwipeableMethods>(null);
   const [isOpen, setIsOpen] = useState(false);
+  const [isDisplaced, setIsDisplaced] = useState(false);
 
   useLayoutEffect(() => {
     if (row.current === lastOpenedRow) {
@@ -46,7 +47,8 @@ export function SwipeableRow({ itemKey, actions, children }: SwipeableRowProps):
     }
   }, [itemKey, actions.length]);
 
-  function closeOtherRow(): void {
+  function handleDragStart(): void {
+    setIsDisplaced(true);
     if (lastOpenedRow !== row.current) {
       closeOpenRow();
     }
@@ -59,8 +61,9 @@ export function SwipeableRow({ itemKey, actions, children }: SwipeableRowProps):
   }
 
   function renderActions(): ReactNode {
+    // Under a closed row, opaque actions would tint the card's antialiased corners.
     return (
-      <XStack aria-hidden={!isOpen}>
+      <XStack aria-hidden={!isOpen} opacity={isOpen || isDisplaced ? 1 : 0}>
         {actions.map((action) => (
           <Touchable
             key={action.label}
@@ -90,9 +93,10 @@ export function SwipeableRow({ itemKey, actions, children }: SwipeableRowProps):
       overshootRight={false}
       dragOffsetFromLeft={isOpen ? undefined : UNREACHABLE_DRAG_OFFSET}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={closeOtherRow}
+      onSwipeableOpenStartDrag={handleDragStart}
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
+      onSwipeableClose={() => setIsDisplaced(false)}
     >
       <YStack backgroundColor="card">{children}</YStack>
     </Swipeable>
